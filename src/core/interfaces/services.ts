@@ -1,0 +1,28 @@
+import type { FilePicker, ShareSheet } from './documents';
+import type { PhotoSource } from './photos';
+import type { PurseRepository } from './purseRepository';
+import type { FileStore, KeyValueStore } from './storage';
+
+/** What both builds need from the device. An entry point hands it in. */
+export interface DeviceServices {
+  appVersion: string;
+  /** The user's languages as BCP 47 tags, best first. */
+  locales: string[];
+  localCurrency: string | null;
+  now(): Date;
+  newId(): string;
+  randomBytes(length: number): Uint8Array;
+  confirmByTouch(): void;
+  settings: KeyValueStore;
+  secrets: KeyValueStore;
+  files: FileStore;
+  shareSheet: ShareSheet;
+}
+
+export interface KeeperServices extends DeviceServices {
+  purses: PurseRepository;
+  photos: PhotoSource;
+  filePicker: FilePicker;
+  /** The bytes of a file that is bundled with the app. */
+  readAsset(asset: number): Promise<Uint8Array>;
+}

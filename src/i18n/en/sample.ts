@@ -1,0 +1,21 @@
+export const sample = {
+  entries: {
+    shop: 'The big shop in Lefkada',
+    deposit: 'Paddleboard deposit',
+    buoy: 'Buoy for the night',
+    ice: 'Ice for the cool box',
+    fish: 'Fish from the morning boat',
+    bakery: 'Bakery',
+    taverna: 'Taverna in Kioni',
+    marina: 'Marina berth in Sami',
+    market: 'Market',
+    quay: 'Town quay',
+    harbourDinner: 'Dinner by the harbour',
+    park: 'Marine park permit',
+    boathook: 'New boathook',
+    shopAgain: 'Supermarket in Vathy',
+    water: 'Water tanks filled',
+    farewell: 'Sofie’s farewell dinner',
+    diesel: 'Diesel, 48 litres',
+  },
+};
