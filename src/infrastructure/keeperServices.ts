@@ -1,0 +1,19 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { KeeperServices } from '@/core/interfaces/services';
+import { connectDatabase } from './database/connection';
+import { createSqlitePurses } from './database/sqlitePurses';
+import { createDeviceServices } from './deviceServices';
+import { filePicker } from './documents/filePicker';
+import { photos } from './photos/photos';
+import { readAsset } from './storage/readAsset';
+
+export function createKeeperServices(): KeeperServices {
+  const database = connectDatabase(() => openDatabaseAsync('kittiwake.db'));
+  return {
+    ...createDeviceServices(),
+    purses: createSqlitePurses(database),
+    photos,
+    filePicker,
+    readAsset,
+  };
+}

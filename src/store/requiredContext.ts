@@ -1,0 +1,12 @@
+import { createContext, use, type Context } from 'react';
+
+/** A context with no default, and the hook that reads it. */
+export function requiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+  function useRequired(): Value {
+    const value = use(context);
+    if (value === null) throw new Error(`Nothing above this screen provides ${name}`);
+    return value;
+  }
+  return [context, useRequired];
+}
