@@ -1,0 +1,11 @@
+export { FormAmount } from './FormAmount';
+export { FormChoice, FormDate, FormSwitch, FormText } from './FormFields';
+export { FormReason } from './FormReason';
+export { ProblemBanner } from './ProblemBanner';
+export { PurseForm, type Perform } from './PurseForm';
+export { useCorrection } from './useCorrection';
+export { useDiscardGuard } from './useDiscardGuard';
+export { useFieldRules, type FieldRule, type FieldRules } from './useFieldRules';
+export { useFormFooter } from './useFormFooter';
+export { useSaving } from './useSaving';
+export { useSchemaForm } from './useSchemaForm';

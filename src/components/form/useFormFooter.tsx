@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Text } from '@/components/ui';
+import type { Result } from '@/core/result';
+import { ProblemBanner } from './ProblemBanner';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useSaving } from './useSaving';
+
+export interface FormOptions<Typed extends FieldValues, Values> {
+  form: UseFormReturn<Typed, unknown, Values>;
+  /** Null when the user backed out of a question. Absent where nothing can be saved. */
+  onSave?: (values: Values) => Promise<Result | null>;
+  /** Leaves the screen, once it no longer asks about unsaved input. */
+  onSaved(): void;
+  onDiscard?: () => void;
+  saveLabel?: string;
+  confirmation?: string;
+}
+
+/** A form's Save button, with its failure message and the question before discarding. */
+export function useFormFooter<Typed extends FieldValues, Values>(
+  options: FormOptions<Typed, Values>,
+): ReactNode {
+  const { form, onSave, saveLabel, confirmation } = options;
+  const { t } = useTranslation();
+  const { save, busy, problem } = useSaving();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [saved, setSaved] = useState(false);
+  const guard = useDiscardGuard(isDirty && !saved && !!onSave, options.onDiscard);
+
+  const leave = useEffectEvent(options.onSaved);
+  useEffect(() => {
+    if (saved) leave();
+  }, [saved]);
+
+  const submit = form.handleSubmit(async (values) => {
+    if (onSave && (await save(() => onSave(values), confirmation))) setSaved(true);
+  });
+
+  return (
+    <>
+      <ProblemBanner problem={problem} />
+      {Object.keys(errors).length > 0 && (
+        <Text variant="small" tone="danger" align="center">
+          {t('common.checkFields')}
+        </Text>
+      )}
+      <Button
+        label={saveLabel ?? t('common.save')}
+        busy={busy || saved}
+        disabled={!onSave}
+        onPress={() => void submit()}
+      />
+      {guard}
+    </>
+  );
+}

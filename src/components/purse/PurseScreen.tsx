@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { createContext, use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
+import { FloatingAdd, Screen, type ScreenProps } from '@/components/ui';
+import { goBack } from '@/navigation/goBack';
+import { useOpenPurse } from '@/store/openPurse';
+import { useIsWide } from '@/theme';
+
+/** What each build adds around the screens that the two share. */
+export interface PurseChrome {
+  actions?: ReactNode;
+  notice?: ReactNode;
+  /** The way out of the purse from its tabs. */
+  exit?: { label: string; go(): void };
+  /** Pull to refresh, for the tabs. */
+  refreshControl?: ScrollViewProps['refreshControl'];
+}
+
+export const PurseChromeContext = createContext<PurseChrome>({});
+
+type Props = Omit<ScreenProps, 'actions' | 'notice'>;
+
+export function PurseScreen(props: Props): ReactNode {
+  const { actions, notice } = use(PurseChromeContext);
+  const { paths } = useOpenPurse();
+  return <Screen onBack={() => goBack(paths.home)} {...props} {...{ actions, notice }} />;
+}
+
+/** One of a purse's tabs. `addsExpenses` gives it the floating "+" where expenses can be added. */
+export function PurseTab({
+  addsExpenses,
+  ...props
+}: Props & { addsExpenses?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { exit, refreshControl } = use(PurseChromeContext);
+  const { paths, viewer } = useOpenPurse();
+  const wide = useIsWide();
+  const floating = addsExpenses && viewer !== 'crew' && (
+    <FloatingAdd label={t('shell.addExpense')} onPress={() => router.navigate(paths.expense())} />
+  );
+  return (
+    <PurseScreen
+      onBack={exit?.go}
+      backLabel={exit?.label}
+      edges={['top', 'right', wide ? 'bottom' : 'left']}
+      {...{ floating, refreshControl }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { size, space, themedStyles } from '@/theme';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+// A longer title would be cut short in the large size on a small phone.
+const LONG_TITLE = 16;
+
+export interface ScreenProps {
+  title: string;
+  onBack?: () => void;
+  backLabel?: string;
+  /** Icon buttons at the header's right. */
+  actions?: ReactNode;
+  /** A strip across the screen, under the header. */
+  notice?: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  floating?: ReactNode;
+  /** Makes room for two columns. */
+  wide?: boolean;
+  /** For content that scrolls and pads itself, such as a virtualised list. */
+  ownScroll?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  /** The sides that touch the display's edge. All four by default. */
+  edges?: readonly Edge[];
+  children: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, onBack, backLabel, actions, notice, footer, floating, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const column = [styles.column, props.wide && styles.wide];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={styles.page}>
+      <SafeAreaView edges={props.edges} style={styles.fill}>
+        <Row gap="none" style={[column, styles.header, !onBack && styles.headerWithoutBack]}>
+          {onBack && (
+            <IconButton
+              icon="chevron-back"
+              label={backLabel ?? t('common.back')}
+              onPress={onBack}
+            />
+          )}
+          <Text
+            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+            role="heading"
+            aria-level={1}
+            numberOfLines={2}
+            grow
+          >
+            {title}
+          </Text>
+          {actions}
+        </Row>
+        {notice}
+        <View style={styles.fill}>
+          {props.ownScroll ? (
+            <View style={[column, styles.fill]}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={props.refreshControl}
+              contentContainerStyle={[column, styles.content, !!floating && styles.underFloating]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {floating}
+        </View>
+        {footer && (
+          <View style={styles.footer}>
+            <Column style={[column, styles.footerContent]}>{footer}</Column>
+          </View>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  wide: { maxWidth: size.wideColumn },
+  header: { minHeight: 64, padding: space.xs },
+  headerWithoutBack: { paddingLeft: space.md },
+  content: { padding: space.md, paddingTop: space.sm, gap: space.md + space.xs },
+  underFloating: { paddingBottom: size.floatingClearance },
+  footer: { borderTopWidth: 1, borderTopColor: palette.line },
+  footerContent: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs },
+}));
