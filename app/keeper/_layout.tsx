@@ -1,0 +1,1 @@
+export { KeeperLayout as default } from '@/features/shell/screens/KeeperLayout';

@@ -1,0 +1,1 @@
+export { PurseListScreen as default } from '@/features/purses/screens/PurseListScreen';

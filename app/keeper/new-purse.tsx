@@ -1,0 +1,1 @@
+export { NewPurseScreen as default } from '@/features/purses/screens/NewPurseScreen';

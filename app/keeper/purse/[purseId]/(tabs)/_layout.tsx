@@ -1,0 +1,1 @@
+export { PurseTabs as default } from '@/features/shell/screens/PurseTabs';

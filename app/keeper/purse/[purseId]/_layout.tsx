@@ -1,0 +1,1 @@
+export { PurseLayout as default } from '@/features/shell/screens/PurseLayout';

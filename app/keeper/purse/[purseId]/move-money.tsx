@@ -1,0 +1,1 @@
+export { MoveMoneyScreen as default } from '@/features/cash/screens/MoveMoneyScreen';

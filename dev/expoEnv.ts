@@ -1,0 +1,10 @@
+export const BUILDS = ['keeper'] as const;
+export type Build = (typeof BUILDS)[number];
+
+/** Settings for Expo's command line. With these it asks the internet for nothing. */
+export const expoEnv = (build: Build): Record<string, string> => ({
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_PUBLIC_APP: build,
+});

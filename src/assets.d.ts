@@ -1,0 +1,4 @@
+declare module '*.receipt' {
+  const asset: number;
+  export default asset;
+}

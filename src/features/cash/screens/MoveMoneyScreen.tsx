@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import {
+  FormAmount,
+  FormChoice,
+  FormDate,
+  FormReason,
+  PurseForm,
+  useCorrection,
+  useFieldRules,
+  useSchemaForm,
+} from '@/components/form';
+import { Money, MONEY_ICONS, useMoney } from '@/components/purse';
+import { Card, FigureRow } from '@/components/ui';
+import { POCKETS } from '@/core/logic/effects';
+import { useNewId, useToday } from '@/store/deviceContext';
+import { useFigures } from '@/store/openPurse';
+
+export function MoveMoneyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { currency, typed } = useMoney();
+  const figures = useFigures();
+  const rules = useFieldRules();
+  const id = useNewId();
+  const today = useToday();
+  const { original, reasonRule, recordOrCorrect } = useCorrection('transfer');
+
+  const form = useSchemaForm(
+    z.object({
+      amount: rules.amount({ currency }),
+      into: z.enum(POCKETS),
+      date: rules.day,
+      reason: reasonRule,
+    }),
+    {
+      amount: typed(original?.amount),
+      into: original?.into ?? 'cash',
+      date: original?.date ?? today,
+      reason: '',
+    },
+  );
+  const { control } = form;
+
+  return (
+    <PurseForm
+      title={t(original ? 'common.correction.title' : 'cash.move.title')}
+      form={form}
+      onSave={({ reason, ...transfer }, perform) =>
+        perform(recordOrCorrect({ id, kind: 'transfer', ...transfer }, reason))
+      }
+    >
+      <FormAmount control={control} name="amount" label={t('common.amount')} large autoFocus />
+      <FormChoice
+        control={control}
+        name="into"
+        label={t('cash.move.direction')}
+        hint={t('cash.move.hint')}
+        choices={POCKETS.map((value) => ({
+          value,
+          label: t(`cash.move.into.${value}`),
+          icon: MONEY_ICONS[value],
+        }))}
+      />
+      <FormDate control={control} name="date" label={t('common.date')} />
+      {original && <FormReason control={control} name="reason" />}
+      <Card>
+        {POCKETS.map((pocket) => (
+          <FigureRow key={pocket} label={t(`cash.move.now.${pocket}`)}>
+            <Money amount={figures[pocket]} />
+          </FigureRow>
+        ))}
+      </Card>
+    </PurseForm>
+  );
+}

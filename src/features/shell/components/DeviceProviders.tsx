@@ -1,0 +1,34 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+import type { DeviceServices } from '@/core/interfaces/services';
+import { LocaleProvider } from '@/i18n/LocaleProvider';
+import { DeviceContext, PreferencesContext } from '@/store/deviceContext';
+import { createPreferencesStore } from '@/store/preferencesStore';
+import { SchemeContext } from '@/theme';
+
+interface Props {
+  services: DeviceServices;
+  children: ReactNode;
+}
+
+/** What every screen of both builds relies on. */
+export function DeviceProviders({ services, children }: Props): ReactNode {
+  const [queries] = useState(() => new QueryClient());
+  const [preferences] = useState(() => createPreferencesStore(services.settings));
+  const theme = useStore(preferences, (state) => state.theme);
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  return (
+    <DeviceContext value={services}>
+      <PreferencesContext value={preferences}>
+        <QueryClientProvider client={queries}>
+          <SchemeContext value={theme === 'system' ? deviceScheme : theme}>
+            <LocaleProvider locale={services.locales[0] ?? 'en'}>{children}</LocaleProvider>
+          </SchemeContext>
+        </QueryClientProvider>
+      </PreferencesContext>
+    </DeviceContext>
+  );
+}
