@@ -11,6 +11,7 @@ import {
   Loading,
   Screen,
 } from '@/components/ui';
+import { RestoreRow } from '@/features/backup/components/RestoreRow';
 import { problemText } from '@/i18n/translator';
 import { keeperPaths, SAMPLE_ID } from '@/navigation/paths';
 import { usePurses } from '@/store/keeperContext';
@@ -71,6 +72,7 @@ export function PurseListScreen(): ReactNode {
           chevron
           onPress={() => router.navigate(keeperPaths(SAMPLE_ID).home)}
         />
+        <RestoreRow />
       </ListCard>
     </Screen>
   );

@@ -1,0 +1,37 @@
+/** The text of a backup file. `photos` maps a receipt's id to its JPEG. */
+export function backupOf(snapshot, photos = {}) {
+  return JSON.stringify({
+    format: 'kittiwake-backup',
+    formatVersion: 1,
+    appVersion: '1.0.0',
+    exportedAt: '2026-12-01T09:00:00Z',
+    ...snapshot,
+    photos: Object.entries(photos).map(([id, bytes]) => ({
+      id,
+      jpeg: Buffer.from(bytes).toString('base64'),
+    })),
+  });
+}
+
+/** On the Restore screen, picks a file with this content. */
+export async function chooseBackup(user, content) {
+  const chooser = user.page.waitForEvent('filechooser');
+  await user.tap(/^Choose (backup|another) file$/);
+  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) };
+  await (await chooser).setFiles(file);
+}
+
+/** Seeds a purse through Restore and ends on its Home, with no taps counted. */
+export async function openPurse(user, snapshot, photos = {}) {
+  // The purse list would reopen the purse last used, so a second purse starts from Restore itself.
+  if (user.page.url() === 'about:blank') {
+    await user.page.goto('/');
+    await user.tap(/^Restore a backup/);
+  } else {
+    await user.page.goto('/restore');
+  }
+  await chooseBackup(user, backupOf(snapshot, photos));
+  await user.tap('Restore purse');
+  await user.isOn(snapshot.purse.name);
+  user.taps = 0;
+}
