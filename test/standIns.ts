@@ -33,6 +33,23 @@ export function memoryFiles() {
   };
 }
 
+/** Hand in `watchConnection`, then switch the network with `setOnline`. */
+export function switchableConnection(online = true) {
+  const listeners = new Set();
+  return {
+    isOnline: () => online,
+    setOnline(value) {
+      online = value;
+      for (const listener of listeners) listener(online);
+    },
+    watchConnection(listener) {
+      listeners.add(listener);
+      listener(online);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
 export const deviceStandIns = () => ({
   appVersion: '1.0.0',
   locales: ['en-GB'],
@@ -50,6 +67,8 @@ export const deviceStandIns = () => ({
     shareText: jest.fn(async () => 'shared'),
     copyText: jest.fn(async () => undefined),
   },
+  relay: null,
+  watchConnection: switchableConnection().watchConnection,
 });
 
 /** The real repository on real SQLite, with the rest of the device in memory. */
@@ -62,6 +81,7 @@ export function keeperStandIns({ sql = openNodeSql(), ...overrides } = {}) {
       openSettings: jest.fn(async () => undefined),
     },
     filePicker: { pick: jest.fn(async () => null) },
+    crewUrl: 'https://crew.example',
     readAsset: async () => new Uint8Array([0xff, 0xd8, 0xff, 0xd9]),
     ...overrides,
   };

@@ -4,6 +4,9 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import type { DeviceServices } from '@/core/interfaces/services';
 import { shareSheet } from './documents/shareSheet';
+import { relayUrl } from './relay/addresses';
+import { watchConnection } from './relay/connection';
+import { createHttpRelay } from './relay/httpRelay';
 import { files } from './storage/files';
 import { secrets } from './storage/secrets';
 import { settings } from './storage/settings';
@@ -24,5 +27,7 @@ export function createDeviceServices(): DeviceServices {
     secrets,
     files,
     shareSheet,
+    relay: relayUrl ? createHttpRelay(relayUrl) : null,
+    watchConnection,
   };
 }

@@ -5,6 +5,7 @@ import { createSqlitePurses } from './database/sqlitePurses';
 import { createDeviceServices } from './deviceServices';
 import { filePicker } from './documents/filePicker';
 import { photos } from './photos/photos';
+import { crewUrl } from './relay/addresses';
 import { readAsset } from './storage/readAsset';
 
 export function createKeeperServices(): KeeperServices {
@@ -14,6 +15,7 @@ export function createKeeperServices(): KeeperServices {
     purses: createSqlitePurses(database),
     photos,
     filePicker,
+    crewUrl,
     readAsset,
   };
 }

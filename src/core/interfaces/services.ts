@@ -1,6 +1,7 @@
 import type { FilePicker, ShareSheet } from './documents';
 import type { PhotoSource } from './photos';
 import type { PurseRepository } from './purseRepository';
+import type { Relay } from './relay';
 import type { FileStore, KeyValueStore } from './storage';
 
 /** What both builds need from the device. An entry point hands it in. */
@@ -17,12 +18,18 @@ export interface DeviceServices {
   secrets: KeyValueStore;
   files: FileStore;
   shareSheet: ShareSheet;
+  /** Null in a build without a relay address. */
+  relay: Relay | null;
+  /** Reports whether there is a network, at first and on each change, until told to stop. */
+  watchConnection(listener: (online: boolean) => void): () => void;
 }
 
 export interface KeeperServices extends DeviceServices {
   purses: PurseRepository;
   photos: PhotoSource;
   filePicker: FilePicker;
+  /** Where the crew's web app is served. */
+  crewUrl: string | null;
   /** The bytes of a file that is bundled with the app. */
   readAsset(asset: number): Promise<Uint8Array>;
 }

@@ -1,0 +1,2 @@
+/** A phone app is served by nobody. */
+export const pageOrigin: string | undefined = undefined;
