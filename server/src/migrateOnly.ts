@@ -1,0 +1,4 @@
+import { runCommand } from './command';
+import { migrate } from './postgres/migrate';
+
+void runCommand(migrate);
