@@ -1,5 +1,5 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import type { DeviceServices } from '@/core/interfaces/services';
@@ -8,6 +8,9 @@ import { DeviceContext, PreferencesContext } from '@/store/deviceContext';
 import { createPreferencesStore } from '@/store/preferencesStore';
 import { SchemeContext } from '@/theme';
 
+// Most work is local, and must not wait for a connection. Calls to the relay say otherwise.
+const LOCAL = { networkMode: 'always' } as const;
+
 interface Props {
   services: DeviceServices;
   children: ReactNode;
@@ -15,10 +18,13 @@ interface Props {
 
 /** What every screen of both builds relies on. */
 export function DeviceProviders({ services, children }: Props): ReactNode {
-  const [queries] = useState(() => new QueryClient());
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: { queries: LOCAL, mutations: LOCAL } }),
+  );
   const [preferences] = useState(() => createPreferencesStore(services.settings));
   const theme = useStore(preferences, (state) => state.theme);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => onlineManager.setEventListener(services.watchConnection), [services]);
 
   return (
     <DeviceContext value={services}>
