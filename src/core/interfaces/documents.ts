@@ -5,7 +5,10 @@ export interface OutgoingFile {
   content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 }
 
-/** The system share sheet. In a desktop browser, a download or the print dialog. */
+/**
+ * The system share sheet. In a desktop browser, a download or the print dialog. Phones do not say
+ * whether the user went through with it, so closing the sheet resolves like sharing.
+ */
 export interface ShareSheet {
   shareFile(file: OutgoingFile): Promise<void>;
   sharePdf(name: string, html: string): Promise<void>;
@@ -21,7 +24,14 @@ export interface IncomingFile {
   bytes(): Promise<Uint8Array>;
 }
 
+/** A file that can be read in parts, so that a large one is never in memory at once. */
+export interface SeekableFile {
+  size: number;
+  /** Stops short at the end of the file. */
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
 export interface FilePicker {
   /** Null when the user cancels. */
-  pick(): Promise<IncomingFile | null>;
+  pick(): Promise<(IncomingFile & SeekableFile) | null>;
 }
