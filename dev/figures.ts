@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { readBackup } from '@/core/backup/readBackup';
-import { createTranslator, problemText } from '@/i18n/translator';
+import { backupProblemText } from '@/features/backup/backupProblemText';
+import { createTranslator } from '@/i18n/translator';
+import { diskFile } from './diskFile';
 import { summarizeFigures } from './figureSummary';
 
 function refuse(message: string): void {
@@ -8,15 +9,17 @@ function refuse(message: string): void {
   process.exitCode = 1;
 }
 
-const files = process.argv.slice(2);
-if (files.length === 0) refuse('Usage: npm run -s figures -- BACKUP_FILE...');
-
-for (const file of files) {
-  try {
-    const backup = readBackup(readFileSync(file));
-    if (backup.ok) console.log(JSON.stringify(summarizeFigures(backup.value.snapshot)));
-    else refuse(`${file}: ${problemText(createTranslator('en').t, backup.problem)}`);
-  } catch (error) {
-    refuse(`${file}: ${(error as Error).message}`);
+async function printFigures(paths: string[]): Promise<void> {
+  if (paths.length === 0) refuse('Usage: npm run -s figures -- BACKUP_FILE...');
+  for (const path of paths) {
+    try {
+      const backup = await readBackup(await diskFile(path));
+      if (backup.ok) console.log(JSON.stringify(summarizeFigures(backup.value.snapshot)));
+      else refuse(`${path}: ${backupProblemText(createTranslator('en').t, backup.problem)}`);
+    } catch (error) {
+      refuse(`${path}: ${(error as Error).message}`);
+    }
   }
 }
+
+void printFigures(process.argv.slice(2));

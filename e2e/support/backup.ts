@@ -1,3 +1,5 @@
+import { photoIds } from '../../src/core/models/snapshot';
+
 /** The text of a backup file. `photos` maps a receipt's id to its JPEG. */
 export function backupOf(snapshot, photos = {}) {
   return JSON.stringify({
@@ -6,9 +8,9 @@ export function backupOf(snapshot, photos = {}) {
     appVersion: '1.0.0',
     exportedAt: '2026-12-01T09:00:00Z',
     ...snapshot,
-    photos: Object.entries(photos).map(([id, bytes]) => ({
+    photos: [...photoIds({ receipts: [], inbound: [], ...snapshot })].map((id) => ({
       id,
-      jpeg: Buffer.from(bytes).toString('base64'),
+      jpeg: photos[id] ? Buffer.from(photos[id]).toString('base64') : null,
     })),
   });
 }

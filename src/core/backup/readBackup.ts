@@ -1,28 +1,96 @@
 import * as z from 'zod';
+import type { SeekableFile } from '@/core/interfaces/documents';
 import { readSnapshot } from '@/core/logic/checks';
-import type { Snapshot } from '@/core/models/snapshot';
-import { fail, succeed, type Result } from '@/core/result';
+import { parseWith } from '@/core/models/parse';
+import type { Photo } from '@/core/models/receipt';
+import { photoIds, type Snapshot } from '@/core/models/snapshot';
+import { done, fail, succeed } from '@/core/result';
+import { checksumOf } from './checksum';
+import {
+  BACKUP_FORMAT,
+  BACKUP_LIMITS,
+  BACKUP_VERSION,
+  extrasSchema,
+  MEGABYTE,
+  type BackupResult,
+  type Progress,
+} from './format';
+import { readOutline } from './outline';
+import { checkPhotos, eachPhoto, locatePhotos } from './photos';
 
-export const BACKUP_FORMAT = 'kittiwake-backup';
-export const BACKUP_VERSION = 1;
+const HEAD_BYTES = 64;
+// Roughly its part of the time that checking takes.
+const OUTLINE_SHARE = 0.2;
 
-const envelopeSchema = z.object({ format: z.literal(BACKUP_FORMAT), formatVersion: z.unknown() });
+const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
 
 export interface Backup {
+  exportedAt: string;
   snapshot: Snapshot;
+  photoCount: number;
+  /** Photos that the purse names and the device had lost before the backup was made. */
+  lostPhotoCount: number;
+  photos(report?: Progress): AsyncIterable<Photo>;
 }
 
-export function readBackup(bytes: Uint8Array): Result<Backup> {
+/** Turns away a video or an archive without reading through it. */
+async function checkAtAGlance(file: SeekableFile): Promise<BackupResult> {
+  if (file.size > BACKUP_LIMITS.file * MEGABYTE) {
+    return fail('fileTooLarge', { max: BACKUP_LIMITS.file });
+  }
+  if (file.size === 0) return fail('fileEmpty');
+  const head = new TextDecoder().decode(await file.read(0, HEAD_BYTES));
+  return /^\s*(\{|$)/.test(head) ? done : fail('notABackup');
+}
+
+function parseEnvelope(json: Uint8Array): BackupResult<Record<string, unknown>> {
   let data: unknown;
   try {
-    data = JSON.parse(new TextDecoder().decode(bytes));
+    data = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(json));
   } catch {
-    return fail('notABackup');
+    const text = new TextDecoder().decode(json);
+    if (!text.includes(BACKUP_FORMAT)) return fail('notABackup');
+    return fail(text.trimEnd().endsWith('}') ? 'brokenText' : 'cutShort');
   }
-  const envelope = envelopeSchema.safeParse(data);
-  if (!envelope.success) return fail('notABackup');
-  if (envelope.data.formatVersion !== BACKUP_VERSION) return fail('versionMismatch');
-
-  const snapshot = readSnapshot(data);
-  return snapshot.ok ? succeed({ snapshot: snapshot.value }) : snapshot;
+  const envelope = envelopeSchema.safeParse(data).data;
+  if (!envelope) return fail('notABackup');
+  return envelope.formatVersion === BACKUP_VERSION ? succeed(envelope) : fail('versionMismatch');
 }
+
+async function check(file: SeekableFile, report?: Progress): Promise<BackupResult<Backup>> {
+  const glance = await checkAtAGlance(file);
+  if (!glance.ok) return glance;
+  const outline = await readOutline(file, (part) => report?.(part * OUTLINE_SHARE));
+  if (!outline.ok) return outline;
+  const data = parseEnvelope(outline.value.json);
+  if (!data.ok) return data;
+  const snapshot = readSnapshot(data.value);
+  if (!snapshot.ok) return snapshot;
+  const extras = parseWith(extrasSchema, data.value);
+  if (!extras.ok) return extras;
+
+  const { checksums, photos: listed, ...about } = extras.value;
+  const place = Object.keys(checksums).find(
+    (part) => checksumOf(data.value[part]) !== checksums[part],
+  );
+  if (place !== undefined) return fail('altered', { place });
+
+  const photos = locatePhotos(snapshot.value, listed, outline.value.spans);
+  if (!photos.ok) return photos;
+  const sound = await checkPhotos(file, photos.value, (part) =>
+    report?.(OUTLINE_SHARE + part * (1 - OUTLINE_SHARE)),
+  );
+  if (!sound.ok) return sound;
+
+  return succeed({
+    ...about,
+    snapshot: snapshot.value,
+    photoCount: photos.value.length,
+    lostPhotoCount: photoIds(snapshot.value).size - photos.value.length,
+    photos: (reportPhotos) => eachPhoto(file, photos.value, reportPhotos),
+  });
+}
+
+/** Checks the whole file, down to each photo, and changes nothing. */
+export const readBackup = (file: SeekableFile, report?: Progress): Promise<BackupResult<Backup>> =>
+  check(file, report).catch(() => fail('fileUnreadable'));

@@ -1,46 +1,51 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProblemBanner } from '@/components/form';
-import { Button, Screen, Text } from '@/components/ui';
-import { readBackup } from '@/core/backup/readBackup';
-import type { Snapshot } from '@/core/models/snapshot';
-import type { Problem } from '@/core/result';
-import { goBack } from '@/navigation/goBack';
-import { keeperPaths } from '@/navigation/paths';
-import { useKeeperServices, usePurses } from '@/store/keeperContext';
+import { Card, Column, EmptyState, Text } from '@/components/ui';
+import { BACKUP_LIMITS } from '@/core/backup/format';
+import { backupProblemText } from '../backupProblemText';
+import { RestoreFrame } from '../components/RestoreFrame';
+import { RestorePreview } from '../components/RestorePreview';
+import { TaskProgress } from '../components/TaskProgress';
+import { useChosenBackup } from '../hooks/useChosenBackup';
 
 export function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const { filePicker } = useKeeperServices();
-  const putPurse = usePurses((state) => state.putPurse);
-  const [snapshot, setSnapshot] = useState<Snapshot | null>(null);
-  const [problem, setProblem] = useState<Problem | null>(null);
+  const { plan, checking, choose } = useChosenBackup();
+  const onPress = (): void => void choose();
 
-  async function choose(): Promise<void> {
-    const file = await filePicker.pick();
-    if (!file) return;
-    const backup = readBackup(await file.bytes());
-    setSnapshot(backup.ok ? backup.value.snapshot : null);
-    setProblem(backup.ok ? null : backup.problem);
+  if (checking !== null) {
+    return (
+      <RestoreFrame>
+        <Card>
+          <TaskProgress label={t('backup.restore.checking')} fraction={checking} />
+        </Card>
+      </RestoreFrame>
+    );
   }
-
-  async function restore(chosen: Snapshot): Promise<void> {
-    const saved = await putPurse(chosen);
-    if (saved.ok) router.replace(keeperPaths(chosen.purse.id).home);
-    else setProblem(saved.problem);
-  }
-
+  if (plan?.ok) return <RestorePreview plan={plan.value} onChooseAnother={onPress} />;
   return (
-    <Screen title={t('backup.restore.title')} onBack={() => goBack('/')}>
-      <ProblemBanner problem={problem} />
-      <Button label={t('backup.restore.choose')} kind="secondary" onPress={() => void choose()} />
-      {snapshot && (
-        <>
-          <Text variant="heading">{snapshot.purse.name}</Text>
-          <Button label={t('backup.restore.confirm')} onPress={() => void restore(snapshot)} />
-        </>
+    <RestoreFrame>
+      {plan ? (
+        <Column gap="none" role="alert">
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="danger"
+            title={t('backup.restore.refused')}
+            message={backupProblemText(t, plan.problem)}
+            action={{ label: t('backup.restore.chooseAnother'), onPress }}
+          />
+          <Text variant="small" tone="muted" align="center">
+            {t('backup.restore.unchanged')}
+          </Text>
+        </Column>
+      ) : (
+        <EmptyState
+          icon="folder-open-outline"
+          title={t('backup.restore.intro.title')}
+          message={t('backup.restore.intro.message', { max: BACKUP_LIMITS.file })}
+          action={{ label: t('backup.restore.choose'), onPress }}
+        />
       )}
-    </Screen>
+    </RestoreFrame>
   );
 }

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { idSchema, instantSchema, orNull } from '@/core/models/primitives';
+import type { Problem, ProblemCode, Result } from '@/core/result';
+
+export const BACKUP_FORMAT = 'kittiwake-backup';
+export const BACKUP_VERSION = 1;
+
+export const MEGABYTE = 1_000_000;
+
+/** In megabytes. `books` is everything but the photos, which has to fit in memory at once. */
+export const BACKUP_LIMITS = { file: 1000, books: 100, photo: 20 } as const;
+
+const photoSchema = z.object({
+  id: idSchema,
+  /** Base64. Null for a photo that the device had lost by the time of the backup. */
+  jpeg: z.string().nullable(),
+  checksum: orNull(z.int()),
+});
+export type BackedUpPhoto = z.infer<typeof photoSchema>;
+
+/** What a backup holds beside the snapshot. */
+export const extrasSchema = z.object({
+  exportedAt: instantSchema,
+  checksums: z.record(z.string(), z.int()).default({}),
+  photos: z.array(photoSchema).default([]),
+});
+
+export type FileProblemCode =
+  | 'fileTooLarge'
+  | 'booksTooLarge'
+  | 'fileEmpty'
+  | 'fileUnreadable'
+  | 'cutShort'
+  | 'brokenText'
+  | 'altered'
+  | 'photoMissing'
+  | 'photoDamaged'
+  | 'notHandedOver';
+
+export type BackupProblem = Problem<ProblemCode | FileProblemCode>;
+export type BackupResult<Value = void> = Result<Value, BackupProblem['code']>;
+
+/** Hears how far the work is, from 0 to 1. The work waits for it, which lets a screen draw. */
+export type Progress = (fraction: number) => void | Promise<void>;
