@@ -1,1 +1,55 @@
-export const statement = {};
+export const statement = {
+  title: 'Statement',
+  berth: 'Share {{share}} · aboard {{days}}',
+  settledNow: 'If we settled now',
+  outcome: {
+    toPerson: '{{name}} gets back',
+    toPurse: '{{name}} pays the purse',
+    even: '{{name}} is square',
+  },
+  roundDue: 'Round due',
+  paidAhead: 'Paid ahead on rounds',
+  difference:
+    'These are different figures. Rounds ask for money ahead of the costs; settling counts only what has been spent so far.',
+  putIn: {
+    title: 'Money put in',
+    total: 'Total put in',
+    none: 'Nothing has been paid in or bought yet.',
+  },
+  movement: {
+    paidIn: 'Paid into the purse',
+    bought: 'Bought for the boat',
+    moneyBack: 'Money back on purchases',
+    reimbursed: 'Reimbursed by the purse',
+    toPurse: 'Settled: paid the purse',
+    toPerson: 'Settled: got back',
+  },
+  costs: {
+    title: 'Part of the costs',
+    total: 'Total costs',
+    none: 'Nothing has been spent for these days yet.',
+    ofShares_one: '{{own}} of {{all}} share of {{total}}',
+    ofShares_other: '{{own}} of {{all}} shares of {{total}}',
+    spread: 'Spread over the voyage',
+    ofShareDays_one: '{{own}} of {{all}} share-day of {{total}}',
+    ofShareDays_other: '{{own}} of {{all}} share-days of {{total}}',
+    rounding: 'Rounding',
+    roundingDetail: 'The exact sum is rounded up once',
+    rule: 'A cost is shared by those aboard on its date, so each change of crew starts a new line.',
+    spreadRule: 'Share-days are a person’s share times their days aboard.',
+  },
+  result: { title: 'Result', net: 'Net before settling', settling: 'Settled so far' },
+  showMore_one: 'Show {{count}} more',
+  showMore_other: 'Show {{count}} more',
+  pdf: {
+    action: 'Share as PDF',
+    kind: 'Personal statement',
+    asOf: 'As of {{when}}.',
+    failed: 'The PDF could not be made or shared. Try again.',
+  },
+  unknown: {
+    title: 'Not in this crew',
+    message: 'This person is not in the purse, or has been removed from it.',
+    action: 'Go back',
+  },
+};
