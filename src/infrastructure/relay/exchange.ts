@@ -44,11 +44,9 @@ export function jsonOf(answer: Answer): Record<string, unknown> | null {
 }
 
 function failureOf(answer: Answer): Failure<RelayProblem> {
-  // A proxy in front of the relay may refuse a size in its own words.
-  if (answer.status === 413) return fail('tooLarge');
-
   // The relay refuses in JSON. A marina's "403 Forbidden" page says nothing about the purse.
   const json = jsonOf(answer);
+  if (answer.status === 413) return fail('tooLarge', { by: json ? 'relay' : 'proxy' });
   const refusal = json && REFUSALS[answer.status];
   if (refusal && refusal !== 'conflict') return fail(refusal);
   if (refusal && Number.isSafeInteger(json.version)) {

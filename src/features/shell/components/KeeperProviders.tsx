@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import type { KeeperServices } from '@/core/interfaces/services';
+import { SharingProvider } from '@/features/sharing/components/SharingProvider';
 import { KeeperContext, PurseStoreContext } from '@/store/keeperContext';
 import { createPurseStore } from '@/store/purseStore';
 import { DeviceProviders } from './DeviceProviders';
@@ -16,7 +17,9 @@ export function KeeperProviders({ services, children }: Props): ReactNode {
   return (
     <DeviceProviders services={services}>
       <KeeperContext value={services}>
-        <PurseStoreContext value={purses}>{children}</PurseStoreContext>
+        <PurseStoreContext value={purses}>
+          <SharingProvider>{children}</SharingProvider>
+        </PurseStoreContext>
       </KeeperContext>
     </DeviceProviders>
   );
