@@ -1,7 +1,7 @@
 const { transform, transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
-const ES_MODULES_ONLY = '@noble|@scure|p-limit|yocto-queue';
+const ES_MODULES_ONLY = '@noble|@scure|cookie|p-limit|yocto-queue';
 
 module.exports = {
   testTimeout: 120_000,
