@@ -120,6 +120,24 @@ function partsOf(t: TFunction, money: Money, snapshot: Snapshot, entry: Entry): 
   }
 }
 
+/** All but the amount, whose formatting is too slow on a phone to waste on a whole ledger. */
+export function entryPhrases(
+  t: TFunction,
+  formats: Formats,
+  snapshot: Snapshot,
+  entry: Entry,
+): Omit<EntryWords, 'amount'> {
+  const money: Money = (minorUnits) => formats.money(minorUnits, snapshot.purse.currency);
+  const { title, details, flow } = partsOf(t, money, snapshot, entry);
+  const strike = strikesOf(snapshot).get(entry.id);
+  return {
+    title,
+    detail: details.filter(Boolean).join(' · '),
+    flow: t(`entries.flow.${flow}`),
+    struck: strike ? t('entries.struck', { reason: strike.reason }) : null,
+  };
+}
+
 /** The screens, the PDF and the CSV all word an entry here, so that they agree. */
 export function describeEntry(
   t: TFunction,
@@ -127,14 +145,6 @@ export function describeEntry(
   snapshot: Snapshot,
   entry: Entry,
 ): EntryWords {
-  const money: Money = (minorUnits) => formats.money(minorUnits, snapshot.purse.currency);
-  const { title, details, flow } = partsOf(t, money, snapshot, entry);
-  const strike = strikesOf(snapshot).get(entry.id);
-  return {
-    title,
-    detail: details.filter(Boolean).join(' · '),
-    amount: money(amountOf(entry)),
-    flow: t(`entries.flow.${flow}`),
-    struck: strike ? t('entries.struck', { reason: strike.reason }) : null,
-  };
+  const amount = formats.money(amountOf(entry), snapshot.purse.currency);
+  return { ...entryPhrases(t, formats, snapshot, entry), amount };
 }

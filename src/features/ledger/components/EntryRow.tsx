@@ -5,28 +5,32 @@ import { findReceipt } from '@/core/logic/ledger';
 import type { Entry } from '@/core/models/entry';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
-import { describeEntry, type EntryWords } from '../describeEntry';
+import { describeEntry } from '../describeEntry';
 import { EntryEmblem } from './EntryEmblem';
 
-interface Props {
+export interface EntryRowProps {
   entry: Entry;
   onPress?: () => void;
   selected?: boolean;
   /** For a row that stands under no day's heading. */
   dated?: boolean;
   /** In place of the entry's own amount, such as its effect on the cash. */
-  figure?: Pick<EntryWords, 'amount' | 'flow'>;
+  amount?: string;
+  /** A running balance, in words. */
+  balance?: string;
 }
 
-export function EntryRow({ entry, onPress, selected, dated, figure }: Props): ReactNode {
+export function EntryRow(props: EntryRowProps): ReactNode {
+  const { entry, onPress, selected, dated, balance } = props;
   const { t } = useTranslation();
   const formats = useFormats();
   const { snapshot } = useOpenPurse();
-  const words = { ...describeEntry(t, formats, snapshot, entry), ...figure };
+  const words = describeEntry(t, formats, snapshot, entry);
+  const amount = props.amount ?? words.amount;
   const detail = dated ? `${formats.day(entry.date)} · ${words.detail}` : words.detail;
   const struck = words.struck !== null;
   const receipt = findReceipt(snapshot, entry.id) && t('entries.hasReceipt');
-  const spoken = [words.title, words.struck, words.amount, words.flow, detail, receipt];
+  const spoken = [words.title, words.struck, amount, words.flow, detail, receipt, balance];
 
   return (
     <ListRow
@@ -40,6 +44,11 @@ export function EntryRow({ entry, onPress, selected, dated, figure }: Props): Re
           <Text variant="small" tone="muted">
             {detail}
           </Text>
+          {balance && !struck && (
+            <Text variant="label" tone="accent" tabular>
+              {balance}
+            </Text>
+          )}
           {struck && (
             <Text variant="label" tone="danger">
               {words.struck}
@@ -50,7 +59,7 @@ export function EntryRow({ entry, onPress, selected, dated, figure }: Props): Re
       trailing={
         <>
           <Text variant="strong" tone={struck ? 'muted' : 'plain'} struck={struck} tabular>
-            {words.amount}
+            {amount}
           </Text>
           <Row gap="xs">
             {receipt && <Icon name="attach-outline" size={16} />}

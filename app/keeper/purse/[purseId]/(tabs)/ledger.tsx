@@ -1,0 +1,1 @@
+export { KeeperLedgerScreen as default } from '@/features/ledger/screens/KeeperScreens';

@@ -1,0 +1,1 @@
+export { KeeperEntryScreen as default } from '@/features/ledger/screens/KeeperScreens';

@@ -1,0 +1,1 @@
+export { StrikeScreen as default } from '@/features/ledger/screens/StrikeScreen';
