@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
@@ -7,5 +8,20 @@ export function useSchemaForm<Typed extends FieldValues, Values>(
   schema: z.ZodType<Values, Typed>,
   initial: NoInfer<Typed>,
 ): UseFormReturn<Typed, unknown, Values> {
-  return useForm({ resolver: zodResolver(schema), defaultValues: initial as DefaultValues<Typed> });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: initial as DefaultValues<Typed>,
+  });
+
+  // An error can be mended from another field, and by itself only the edited one is checked again.
+  const {
+    subscribe,
+    trigger,
+    formState: { isSubmitted },
+  } = form;
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    return subscribe({ formState: { values: true }, callback: () => void trigger() });
+  }, [isSubmitted, subscribe, trigger]);
+  return form;
 }
