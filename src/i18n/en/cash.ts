@@ -5,5 +5,28 @@ export const cash = {
     hint: 'The money stays in the purse, so nobody’s balance changes.',
     into: { cash: 'Cash withdrawn', electronic: 'Cash banked' },
     now: { cash: 'Cash now', electronic: 'Electronic now' },
+    after: { cash: 'Cash afterwards', electronic: 'Electronic afterwards' },
+  },
+  overdrawn: {
+    cash: 'This takes the cash below zero, to {{amount}}. You can still save it.',
+    electronic: 'This takes the electronic money below zero, to {{amount}}. You can still save it.',
+  },
+  count: {
+    title: 'Count cash',
+    counted: 'Counted',
+    hint: 'All the notes and coins in the purse.',
+    expected: 'Expected',
+    difference: 'Difference',
+    changesNothing: 'A count changes no figure. If it is off, Settle offers to put that right.',
+    save: 'Save count',
+    saved: {
+      short: 'Count saved: {{amount}} short',
+      over: 'Count saved: {{amount}} over',
+      exact: 'Count saved: it matches',
+    },
+    result: { short: 'Short', over: 'Over', exact: 'Matches' },
+    past: 'Past counts',
+    pastDetail: 'Counted {{counted}}, expected {{expected}}',
+    older: 'Older counts are in the ledger.',
   },
 };

@@ -1,34 +1,34 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KIND_ICONS, Money, PurseTab } from '@/components/purse';
-import { Button, Card, FigureRow, Text } from '@/components/ui';
-import { POCKETS } from '@/core/logic/effects';
-import { useFigures, useOpenPurse } from '@/store/openPurse';
+import { PurseTab } from '@/components/purse';
+import { Column, SideBySide } from '@/components/ui';
+import { ForecastCard } from '@/features/forecast/components/ForecastCard';
+import { useOpenPurse } from '@/store/openPurse';
+import { BalanceCard } from '../components/BalanceCard';
+import { CategoryBars } from '../components/CategoryBars';
+import { NextSteps } from '../components/NextSteps';
+import { PendingInbound, PocketWarnings } from '../components/Notices';
+import { Shortcuts } from '../components/Shortcuts';
+import { WhoOwes } from '../components/WhoOwes';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
   const { snapshot, paths } = useOpenPurse();
-  const figures = useFigures();
   return (
-    <PurseTab title={snapshot.purse.name} addsExpenses>
-      <Card>
-        <Text variant="label" tone="muted" align="center">
-          {t('home.inThePurse')}
-        </Text>
-        <Money testID="balance" amount={figures.balance} variant="figure" align="center" />
-        {POCKETS.map((pocket) => (
-          <FigureRow key={pocket} label={t(`terms.pocket.${pocket}`)}>
-            <Money testID={pocket} amount={figures[pocket]} />
-          </FigureRow>
-        ))}
-      </Card>
-      <Button
-        kind="secondary"
-        icon={KIND_ICONS.transfer}
-        label={t('cash.move.title')}
-        onPress={() => router.navigate(paths.moveMoney())}
-      />
+    <PurseTab title={snapshot.purse.name} addsExpenses wide>
+      <SideBySide>
+        <Column gap="lg">
+          <BalanceCard />
+          {snapshot.people.length > 0 && <Shortcuts />}
+          <PocketWarnings />
+          <PendingInbound />
+          <WhoOwes onPick={(personId) => router.navigate(paths.payments({ personId }))} />
+        </Column>
+        <Column gap="lg">
+          <NextSteps />
+          <ForecastCard onTopUp={(perShare) => router.navigate(paths.round({ perShare }))} />
+          <CategoryBars />
+        </Column>
+      </SideBySide>
     </PurseTab>
   );
 }
