@@ -14,10 +14,12 @@ export async function serve(storage: Storage, settings: Settings): Promise<strin
   const expiring = keepExpiring(purses, app.log, stopping.signal);
 
   stopping.signal.addEventListener('abort', async () => {
+    app.log.info('Stopping');
+    // A connection that was busy would otherwise be kept alive after its answer.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     await Promise.all([app.close(), expiring]);
     await storage.close();
-    app.log.info('The relay has stopped');
   });
   // Not `once`: on Ctrl-C both the terminal and npm send the signal.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopping.abort());

@@ -7,6 +7,7 @@ const LIBRARY_REFUSALS: Record<string, Reason> = {
   400: 'bad-url',
   403: 'bad-url',
   412: 'precondition-failed',
+  416: 'bad-range',
   FST_ERR_BAD_URL: 'bad-url',
   FST_ERR_CTP_BODY_TOO_LARGE: 'too-large',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'bad-content-type',

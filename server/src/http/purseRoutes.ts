@@ -46,8 +46,9 @@ export function addPurseRoutes(
   );
 
   app.get<PurseRoute>(PURSE, async (request, reply) => {
-    const ledger = await purses.ledger(lookupIdOf(request), knownVersionOf(request));
-    await guesses.check(request);
+    const ledger = await purses
+      .ledger(lookupIdOf(request), knownVersionOf(request))
+      .finally(() => guesses.check(request));
     reply.headers(SEALED_HEADERS).headers({
       etag: `"${ledger.version}"`,
       'x-version': ledger.version,
@@ -75,8 +76,9 @@ export function addPurseRoutes(
   );
 
   app.get<PurseRoute>(RECEIPT, async (request, reply) => {
-    const sealed = await purses.receipt(lookupIdOf(request), receiptIdOf(request));
-    await guesses.check(request);
+    const sealed = await purses
+      .receipt(lookupIdOf(request), receiptIdOf(request))
+      .finally(() => guesses.check(request));
     reply.headers(SEALED_HEADERS);
     return sealed;
   });

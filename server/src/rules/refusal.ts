@@ -15,6 +15,7 @@ const REFUSALS = {
   'too-large': [413, 'The body is larger than this relay accepts.'],
   'purse-full': [413, 'This purse has no room for another receipt.'],
   'bad-content-type': [415, 'Content-Type must be application/octet-stream.'],
+  'bad-range': [416, 'The range lies outside the file.'],
   'too-many-requests': [429, 'Too many requests came from this address.'],
   'too-many-guesses': [429, 'Too many unknown ids or wrong tokens came from this address.'],
   'too-many-purses': [429, 'Too many new purses came from this address.'],
