@@ -1,1 +1,42 @@
-export const rounds = {};
+export const rounds = {
+  section: 'Rounds',
+  new: 'New round',
+  empty: {
+    title: 'No rounds yet',
+    message:
+      'A round asks everyone for the same amount a share. Let the budget work it out, or type an opening round.',
+    action: 'Work out the budget',
+  },
+  aShare: '{{amount}} a share',
+  lessAShare: '{{amount}} less a share',
+  progress: '{{paid}} of {{all}} paid · {{amount}} to collect',
+  complete: 'Nothing left to collect',
+  lowered: 'Lowers what is owed by {{amount}}',
+  showEarlier: 'Show earlier rounds',
+  collect: 'Collect',
+  viewEntry: 'View in the ledger',
+  due: {
+    paid: 'Paid',
+    owes: 'Owes {{amount}}',
+    settled: 'Settled since',
+    lowered: 'Owes this much less',
+  },
+  form: {
+    perShare: 'Amount per share',
+    direction: 'Which way',
+    raise: 'Ask for money',
+    lower: 'Lower what is owed',
+    lowerHint: 'Nothing is paid out. Anyone who has paid already is that much ahead.',
+    kind: 'Kind of round',
+    kindHint: {
+      opening: 'Dated on the first day, {{day}}. Earlier payments count.',
+      budgetChange: 'Counts toward the budget.',
+      topUp: 'Comes on top of the budget.',
+    },
+    dues: 'Each person’s due',
+    reductions: 'Each person owes this much less',
+    onlyAboard: 'A round applies only to those aboard on its date.',
+    issue: 'Issue round',
+    issued: 'Round issued',
+  },
+};
