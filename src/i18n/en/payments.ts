@@ -1,1 +1,22 @@
-export const payments = {};
+export const payments = {
+  title: 'Add payments',
+  who: 'Who paid',
+  everyone: 'Everyone who owes',
+  wholeCrew: 'Everyone',
+  nobody: 'Tick at least one person.',
+  showCrew: 'Show the whole crew',
+  oweTogether: '{{amount}} owed together',
+  nothingOwed: 'Nothing owed',
+  amountFrom: 'Amount from {{name}}',
+  methodOf: 'How {{name}} paid',
+  method: 'Paid by',
+  methodForAll: 'All paid by',
+  handedOver: 'One amount for the household',
+  handedOverBy: 'One amount for the household {{name}}',
+  handedOverHint: 'Fills what each member owes. Any more is split by share.',
+  round: 'For round',
+  anyRound: 'Oldest unpaid',
+  roundChoice: '{{kind}}, {{day}}, {{amount}}',
+  save_one: 'Save {{count}} payment',
+  save_other: 'Save {{count}} payments',
+};

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Tap, Text } from '@/components/ui';
+import { size, space } from '@/theme';
+
+interface Props {
+  title: string;
+  detail: string;
+  leading: ReactNode;
+  ticked: boolean;
+  onChange(ticked: boolean): void;
+}
+
+export function TickRow({ title, detail, leading, ticked, onChange }: Props): ReactNode {
+  return (
+    <Tap
+      role="checkbox"
+      aria-label={`${title}, ${detail}`}
+      aria-checked={ticked}
+      onPress={() => onChange(!ticked)}
+      style={styles.row}
+    >
+      {leading}
+      <Column gap="none" grow>
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      </Column>
+      <Icon
+        name={ticked ? 'checkmark-circle' : 'ellipse-outline'}
+        tone={ticked ? 'accent' : 'muted'}
+        size={28}
+      />
+    </Tap>
+  );
+}
+
+/** The fields that belong to the row above. */
+export function UnderRow({ children }: { children: ReactNode }): ReactNode {
+  return <Column style={styles.under}>{children}</Column>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.mainButton,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
+  },
+  under: { paddingHorizontal: space.md, paddingBottom: space.md },
+});
