@@ -25,6 +25,13 @@ export const purses = {
     search: 'Search by code, name or country',
     none: 'No currency matches. Try its three-letter code.',
   },
+  startFrom: {
+    label: 'Start from',
+    nothing: 'An empty purse',
+    offer: 'You can take over the crew and rates of an earlier purse.',
+    copies: 'Takes over its crew and rates, and none of its ledger.',
+    copiesCrewOnly: 'Takes over its crew only, because its rates are in another currency.',
+  },
   delete: {
     action: 'Delete purse',
     question: 'Delete this purse?',

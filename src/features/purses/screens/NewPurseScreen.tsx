@@ -1,24 +1,30 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormFooter } from '@/components/form';
 import { Screen } from '@/components/ui';
 import { addDays } from '@/core/logic/days';
+import { startFrom } from '@/core/logic/nextVoyage';
 import { CURRENCIES } from '@/core/models/currency';
+import type { Purse, PurseDetails } from '@/core/models/purse';
 import { emptySnapshot } from '@/core/models/snapshot';
+import type { Result } from '@/core/result';
 import { goBack } from '@/navigation/goBack';
 import { keeperPaths } from '@/navigation/paths';
 import { useDevice, useNewId, useToday } from '@/store/deviceContext';
 import { usePurses } from '@/store/keeperContext';
 import { PurseFields } from '../components/PurseFields';
+import { StartFromField } from '../components/StartFromField';
 import { usePurseDetailsForm } from '../hooks/usePurseDetailsForm';
 
 const USUAL_NIGHTS = 7;
 
 export function NewPurseScreen(): ReactNode {
   const { t } = useTranslation();
-  const { now, localCurrency } = useDevice();
+  const { now, newId, localCurrency } = useDevice();
   const putPurse = usePurses((state) => state.putPurse);
+  const readPurse = usePurses((state) => state.readPurse);
   const id = useNewId();
   const today = useToday();
   const form = usePurseDetailsForm({
@@ -27,17 +33,33 @@ export function NewPurseScreen(): ReactNode {
     startDate: today,
     endDate: addDays(today, USUAL_NIGHTS),
   });
+  const currency = useWatch({ control: form.control, name: 'currency' });
+  const [earlier, setEarlier] = useState<Purse | null>(null);
+
+  function chooseEarlier(purse: Purse | null): void {
+    setEarlier(purse);
+    // A currency that the user has picked stands.
+    if (purse && !form.getFieldState('currency').isDirty) form.setValue('currency', purse.currency);
+  }
+
+  async function create(details: PurseDetails): Promise<Result> {
+    const purse = { id, ...details, createdAt: now().toISOString() };
+    if (!earlier) return putPurse(emptySnapshot(purse));
+    const source = await readPurse(earlier.id);
+    return source.ok ? putPurse(startFrom(source.value, purse, newId)) : source;
+  }
+
   const footer = useFormFooter({
     form,
     saveLabel: t('purses.create'),
-    onSave: (details) =>
-      putPurse(emptySnapshot({ id, ...details, createdAt: now().toISOString() })),
+    onSave: create,
     onSaved: () => router.replace(keeperPaths(id).home),
   });
 
   return (
     <Screen title={t('purses.new')} onBack={() => goBack('/')} footer={footer}>
       <PurseFields control={form.control} autoFocus />
+      <StartFromField value={earlier} onChange={chooseEarlier} currency={currency} />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { PurseSettingsScreen as default } from '@/features/purses/screens/PurseSettingsScreen';
