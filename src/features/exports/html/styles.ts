@@ -49,7 +49,7 @@ export const PAGE_STYLES = html`<style>
   }
   small {
     display: block;
-    font-size: 8pt;
+    font-size: 0.85em;
   }
   small,
   th,
@@ -95,13 +95,19 @@ export const PAGE_STYLES = html`<style>
     vertical-align: top;
   }
   th {
-    font-size: 8pt;
+    font-size: 0.85em;
     border-color: ${ink.outline};
     vertical-align: bottom;
     overflow-wrap: normal;
   }
   td.text {
     min-width: 60pt;
+  }
+  thead .short {
+    width: 1%;
+  }
+  thead .figure {
+    width: 8em;
   }
   .figure {
     text-align: right;
@@ -115,6 +121,26 @@ export const PAGE_STYLES = html`<style>
     break-before: avoid;
   }
   .total td {
-    border-top: 1pt solid ${ink.text};
+    border-top: 1.5pt solid ${ink.text};
+  }
+  .again {
+    display: none;
+  }
+  @supports (font: -apple-system-body) {
+    table,
+    tbody {
+      display: block;
+    }
+    tbody {
+      break-inside: avoid;
+    }
+    thead {
+      display: none;
+    }
+    tr,
+    .again {
+      display: grid;
+      grid-template-columns: var(--columns);
+    }
   }
 </style>`;
