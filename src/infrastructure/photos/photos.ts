@@ -1,35 +1,52 @@
 import { base64 } from '@scure/base';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import type { PhotoSource } from '@/core/interfaces/photos';
 import { fail, succeed } from '@/core/result';
+import { discardImage, encodeJpeg } from './imageFiles';
 
 const MAX_WIDTH = 1600;
+const QUALITY = 0.7;
+const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images' };
 
+/** Loading turns the pixels upright, and encoding them afresh leaves all metadata behind. */
 async function toReceiptJpeg(uri: string): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (image.width > MAX_WIDTH) image = await context.resize({ width: MAX_WIDTH }).renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7, base64: true });
-  return base64.decode(saved.base64 ?? '');
+  const full = await context.renderAsync();
+  const fitted =
+    full.width > MAX_WIDTH ? await context.resize({ width: MAX_WIDTH }).renderAsync() : full;
+  // A camera's bitmap is too large to leave to the garbage collector.
+  return encodeJpeg(fitted, QUALITY).finally(() =>
+    new Set([context, full, fitted]).forEach((held) => held.release()),
+  );
+}
+
+async function readPicked({ assets }: ImagePicker.ImagePickerResult): Promise<Uint8Array | null> {
+  const uri = assets?.[0]?.uri;
+  return uri ? toReceiptJpeg(uri).finally(() => discardImage(uri)) : null;
 }
 
 export const photos: PhotoSource = {
   async take(origin) {
-    const fromCamera = origin === 'camera';
-    if (fromCamera && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-      return fail('accessDenied');
-    }
     try {
-      const launch = fromCamera
-        ? ImagePicker.launchCameraAsync
-        : ImagePicker.launchImageLibraryAsync;
-      const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
-      return succeed(asset ? await toReceiptJpeg(asset.uri) : null);
+      // The system's photo picker needs no permission.
+      if (origin === 'library') {
+        return succeed(await readPicked(await ImagePicker.launchImageLibraryAsync(OPTIONS)));
+      }
+      if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return fail('accessDenied');
+      return succeed(await readPicked(await ImagePicker.launchCameraAsync(OPTIONS)));
     } catch {
       return fail('unreadable');
     }
   },
+  recover: () =>
+    ImagePicker.getPendingResultAsync()
+      .then((pending) => (pending && 'assets' in pending ? readPicked(pending) : null))
+      .catch(() => null),
+  adopt: (jpeg) =>
+    toReceiptJpeg(`data:image/jpeg;base64,${base64.encode(jpeg)}`).then(succeed, () =>
+      fail('unreadable'),
+    ),
   openSettings: () => Linking.openSettings(),
 };
