@@ -1,0 +1,36 @@
+import type { InboundExpense } from '@/core/models/inbound';
+import { fail, succeed } from '@/core/result';
+import type { Action } from './action';
+
+const FACTS = ['sourceId', 'date', 'amount', 'currency', 'description', 'category'] as const;
+
+function changeInbound(id: string, changes: Partial<InboundExpense>): Action {
+  return (snapshot) => {
+    if (!snapshot.inbound.some((item) => item.id === id)) return fail('unknownEntry', { id });
+    const inbound = snapshot.inbound.map((item) =>
+      item.id === id ? { ...item, ...changes } : item,
+    );
+    return succeed({ ...snapshot, inbound });
+  };
+}
+
+/** A second copy of something that is still waiting adds only a photo that the first lacked. */
+export function receiveInbound(item: InboundExpense): Action {
+  return (snapshot, stamp) => {
+    if (snapshot.inbound.some(({ id }) => id === item.id)) return succeed(snapshot);
+    const twin = snapshot.inbound.find(
+      (other) => other.status === 'pending' && FACTS.every((fact) => other[fact] === item[fact]),
+    );
+    if (!twin) return succeed({ ...snapshot, inbound: [...snapshot.inbound, item] });
+    if (twin.photoId || !item.photoId) return succeed(snapshot);
+    return changeInbound(twin.id, { photoId: item.photoId })(snapshot, stamp);
+  };
+}
+
+/** The item lets go of its photo, so attach that to the expense in the same save to keep it. */
+export const closeInbound = (id: string, status: 'linked' | 'added', expenseId: string): Action =>
+  changeInbound(id, { status, expenseId, photoId: null });
+
+export const dismissInbound = (id: string): Action => changeInbound(id, { status: 'dismissed' });
+
+export const reopenInbound = (id: string): Action => changeInbound(id, { status: 'pending' });

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChoice } from '@/components/form';
+import { MONEY_ICONS, PersonAvatar } from '@/components/purse';
+import { ChoiceChips, ListCard, ListRow, Sheet, type Choice } from '@/components/ui';
+import { useOpenPurse } from '@/store/openPurse';
+import { PURSE_PAYERS, typedExpenseSchema, type ExpenseFormState } from '../expenseForm';
+
+// A larger crew would push the rest of the form out of sight, and is listed in a sheet.
+const MOST_CHIPS = 10;
+const FROM_LIST = 'fromList';
+
+export function PayerField({ control }: Pick<ExpenseFormState, 'control'>): ReactNode {
+  const { t } = useTranslation();
+  const { people } = useOpenPurse().snapshot;
+  const { value, onChange } = useController({ control, name: 'paidBy' }).field;
+  const [listing, setListing] = useState(false);
+  const payer = people.find(({ id }) => id === value);
+  const crewFits = people.length <= MOST_CHIPS;
+
+  const choices: Choice<string>[] = [
+    ...Object.entries(PURSE_PAYERS).map(([key, pocket]) => ({
+      value: key,
+      label: t(`expense.payer.${pocket}`),
+      icon: MONEY_ICONS[pocket],
+    })),
+    ...people
+      .filter((person) => crewFits || person === payer)
+      .map((person) => ({
+        value: person.id,
+        label: person.name,
+        leading: <PersonAvatar person={person} small />,
+      })),
+  ];
+  if (!crewFits) {
+    choices.push({ value: FROM_LIST, label: t('expense.payer.person'), icon: 'people-outline' });
+  }
+
+  function choose(paidBy: string): void {
+    setListing(paidBy === FROM_LIST);
+    if (paidBy !== FROM_LIST) onChange(paidBy);
+  }
+
+  return (
+    <>
+      <ChoiceChips label={t('expense.payer.label')} {...{ choices, value }} onChange={choose} />
+      {payer && (
+        <FormChoice
+          control={control}
+          name="reimburse"
+          label={t('expense.makeGood.label', { name: payer.name })}
+          choices={typedExpenseSchema.shape.reimburse.options.map((way) => ({
+            value: way,
+            label: t(`expense.makeGood.${way}`),
+          }))}
+        />
+      )}
+      {listing && (
+        <Sheet title={t('expense.payer.who')} onClose={() => setListing(false)}>
+          <ListCard>
+            {people.map((person) => (
+              <ListRow
+                key={person.id}
+                title={person.name}
+                aria-label={person.name}
+                leading={<PersonAvatar person={person} />}
+                selected={person === payer}
+                onPress={() => choose(person.id)}
+              />
+            ))}
+          </ListCard>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMoney } from '@/components/purse';
+import { Text } from '@/components/ui';
+import { effectOn, type Pocket } from '@/core/logic/effects';
+import type { Entry } from '@/core/models/entry';
+import { useFigures } from '@/store/openPurse';
+
+interface Props {
+  pocket: Pocket;
+  /** What saving would take out of it. */
+  taken: number;
+  /** The entry under correction, whose effect falls away. */
+  original?: Entry;
+}
+
+/** Warns when saving would take a pocket below zero. It never blocks the save. */
+export function ShortPocket({ pocket, taken, original }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const left = useFigures()[pocket] - (original ? effectOn(pocket, original) : 0) - taken;
+  if (taken === 0 || left >= 0) return null;
+  return (
+    <Text variant="small" tone="warning" align="center" aria-live="polite">
+      {t(`expense.short.${pocket}`, { amount: money(-left) })}
+    </Text>
+  );
+}
