@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { LIMITS } from '@/core/models/limits';
 import { idSchema, instantSchema, orNull } from '@/core/models/primitives';
 import type { Problem, ProblemCode, Result } from '@/core/result';
+import { deleteAccessSchema } from '@/core/sharing/keys';
 
 export const BACKUP_FORMAT = 'kittiwake-backup';
 export const BACKUP_VERSION = 1;
@@ -21,8 +23,14 @@ export type BackedUpPhoto = z.infer<typeof photoSchema>;
 /** What a backup holds beside the snapshot. */
 export const extrasSchema = z.object({
   exportedAt: instantSchema,
+  /** Enough to delete the copy that the crew reads, and not to read or write it. */
+  sharing: orNull(deleteAccessSchema),
   checksums: z.record(z.string(), z.int()).default({}),
-  photos: z.array(photoSchema).default([]),
+  photos: z
+    .array(z.unknown())
+    .max(LIMITS.entries + LIMITS.inbound)
+    .pipe(z.array(photoSchema))
+    .default([]),
 });
 
 export type FileProblemCode =

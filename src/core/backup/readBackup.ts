@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { SeekableFile } from '@/core/interfaces/documents';
+import type { DeleteAccess } from '@/core/interfaces/relay';
 import { readSnapshot } from '@/core/logic/checks';
 import { parseWith } from '@/core/models/parse';
 import type { Photo } from '@/core/models/receipt';
@@ -27,6 +28,7 @@ const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
 export interface Backup {
   exportedAt: string;
   snapshot: Snapshot;
+  sharing: DeleteAccess | null;
   photoCount: number;
   /** Photos that the purse names and the device had lost before the backup was made. */
   lostPhotoCount: number;

@@ -1,5 +1,7 @@
 import { base64 } from '@scure/base';
+import type { DeleteAccess } from '@/core/interfaces/relay';
 import { photoIds, type Snapshot } from '@/core/models/snapshot';
+import { deleteAccessSchema } from '@/core/sharing/keys';
 import { adler32, checksumOf } from './checksum';
 import {
   BACKUP_FORMAT,
@@ -12,6 +14,7 @@ import {
 
 export interface BackupSource {
   snapshot: Snapshot;
+  sharing: DeleteAccess | null;
   appVersion: string;
   exportedAt: string;
   loadPhoto(photoId: string): Promise<Uint8Array | null>;
@@ -26,7 +29,7 @@ export class BackupTooLarge extends Error {
 
 /** A backup file in pieces: the books, then one photo at a time. */
 export async function* writeBackup(
-  { snapshot, appVersion, exportedAt, loadPhoto }: BackupSource,
+  { snapshot, sharing, appVersion, exportedAt, loadPhoto }: BackupSource,
   report?: Progress,
 ): AsyncGenerator<Uint8Array> {
   let size = 0;
@@ -37,7 +40,8 @@ export async function* writeBackup(
     return bytes;
   }
 
-  const parts = { ...snapshot };
+  // The schema drops any other key or token that came along.
+  const parts = { ...snapshot, sharing: sharing && deleteAccessSchema.parse(sharing) };
   const checksums = Object.fromEntries(
     Object.entries(parts).map(([name, part]) => [name, checksumOf(part)]),
   );

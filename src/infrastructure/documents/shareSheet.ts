@@ -46,7 +46,9 @@ export const shareSheet: ShareSheet = {
   },
   async sharePdf(name, html) {
     const paper = LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') ? LETTER : A4;
-    const printed = new File((await printToFileAsync({ html, ...paper, margins: MARGINS })).uri);
+    // Without `textZoom`, Android would enlarge the text by the system's font size.
+    const { uri } = await printToFileAsync({ html, ...paper, margins: MARGINS, textZoom: 100 });
+    const printed = new File(uri);
     await printed.move(outgoingFile(name), { overwrite: true });
     await shareAsync(printed.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },

@@ -8,6 +8,7 @@ import type { Problem, Result } from '@/core/result';
 import { keeperPaths } from '@/navigation/paths';
 import { useDevice } from '@/store/deviceContext';
 import { usePurses } from '@/store/keeperContext';
+import { useSharingActions } from '@/store/sharing/sharingContext';
 import { useLongTask } from './useLongTask';
 
 interface Restoring {
@@ -20,6 +21,7 @@ interface Restoring {
 export function useRestore(backup: Backup): Restoring {
   const { t } = useTranslation();
   const { settings } = useDevice();
+  const { noteRestored } = useSharingActions();
   const navigation = useNavigation();
   const putPurse = usePurses((state) => state.putPurse);
   const { fraction, run } = useLongTask();
@@ -29,6 +31,7 @@ export function useRestore(backup: Backup): Restoring {
   async function store(report: Progress): Promise<Result> {
     const stored = await putPurse(snapshot, backup.photos(report));
     if (!stored.ok) return stored;
+    await noteRestored(snapshot.purse.id, backup.sharing);
     await recordBackup(settings, snapshot, backup.exportedAt);
     return stored;
   }
