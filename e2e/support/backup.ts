@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { photoIds } from '../../src/core/models/snapshot';
 
 /** The text of a backup file. `photos` maps a receipt's id to its JPEG. */
@@ -36,4 +37,18 @@ export async function openPurse(user, snapshot, photos = {}) {
   await user.tap('Restore purse');
   await user.isOn(snapshot.purse.name);
   user.taps = 0;
+}
+
+export async function openExport(user) {
+  await user.tap('Purse menu');
+  await user.tap(/^Export/);
+  await user.isOn('Export');
+}
+
+/** On the Export screen, makes a backup and returns the downloaded file. */
+export async function backUp(user) {
+  const started = user.page.waitForEvent('download');
+  await user.tap('Back up now');
+  const download = await started;
+  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
 }
