@@ -44,6 +44,8 @@ export class PursePaths {
   moveMoney = (): string => this.to(FORM_OF.transfer);
   countCash = (): string => this.to(FORM_OF.cashCount);
   settlement = (personId: string): string => this.to(FORM_OF.settlement, { personId });
+  householdSettlement = (memberId: string): string =>
+    this.to(FORM_OF.settlement, { householdOf: memberId });
   strike = (entryId: string): string => this.to(`strike/${entryId}`);
   /** The entry's own form, prefilled. */
   correct = (entry: Entry): string => this.to(FORM_OF[entry.kind], { corrects: entry.id });

@@ -6,6 +6,7 @@ import type { KeeperServices } from '@/core/interfaces/services';
 import { checkSnapshot } from '@/core/logic/checks';
 import type { Snapshot } from '@/core/models/snapshot';
 import { done, succeed, type Result } from '@/core/result';
+import { draftFiles } from './draftFiles';
 import { removePhotos, sweepPhotos, withPhotos, type Photos } from './photoFiles';
 import { stampNow } from './stamp';
 
@@ -86,6 +87,7 @@ export function createPurseStore(services: Needs): PurseStore {
       if (!listings.ok) return listings;
       set({ listings, ...(get().open?.purseId === purseId && { open: null }) });
       await removePhotos(files, purseId);
+      await draftFiles(files, purseId).removeAll();
       return done;
     }
 
