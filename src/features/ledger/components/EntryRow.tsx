@@ -5,7 +5,7 @@ import { findReceipt } from '@/core/logic/ledger';
 import type { Entry } from '@/core/models/entry';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
-import { describeEntry } from '../describeEntry';
+import { describeEntry, type EntryWords } from '../describeEntry';
 import { EntryEmblem } from './EntryEmblem';
 
 export interface EntryRowProps {
@@ -15,22 +15,21 @@ export interface EntryRowProps {
   /** For a row that stands under no day's heading. */
   dated?: boolean;
   /** In place of the entry's own amount, such as its effect on the cash. */
-  amount?: string;
+  figure?: Partial<Pick<EntryWords, 'amount' | 'flow'>>;
   /** A running balance, in words. */
   balance?: string;
 }
 
 export function EntryRow(props: EntryRowProps): ReactNode {
-  const { entry, onPress, selected, dated, balance } = props;
+  const { entry, onPress, selected, dated, figure, balance } = props;
   const { t } = useTranslation();
   const formats = useFormats();
   const { snapshot } = useOpenPurse();
-  const words = describeEntry(t, formats, snapshot, entry);
-  const amount = props.amount ?? words.amount;
+  const words = { ...describeEntry(t, formats, snapshot, entry), ...figure };
   const detail = dated ? `${formats.day(entry.date)} · ${words.detail}` : words.detail;
   const struck = words.struck !== null;
   const receipt = findReceipt(snapshot, entry.id) && t('entries.hasReceipt');
-  const spoken = [words.title, words.struck, amount, words.flow, detail, receipt, balance];
+  const spoken = [words.title, words.struck, words.amount, words.flow, detail, receipt, balance];
 
   return (
     <ListRow
@@ -59,7 +58,7 @@ export function EntryRow(props: EntryRowProps): ReactNode {
       trailing={
         <>
           <Text variant="strong" tone={struck ? 'muted' : 'plain'} struck={struck} tabular>
-            {amount}
+            {words.amount}
           </Text>
           <Row gap="xs">
             {receipt && <Icon name="attach-outline" size={16} />}

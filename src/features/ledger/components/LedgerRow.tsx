@@ -20,7 +20,7 @@ function CashRow(props: EntryRowProps): ReactNode {
   return (
     <EntryRow
       {...props}
-      amount={money(amount)}
+      figure={{ amount: money(amount) }}
       balance={t('ledger.cashAfter', { amount: money(balance) })}
     />
   );
