@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import {
@@ -16,6 +17,8 @@ import { Card, FigureRow } from '@/components/ui';
 import { POCKETS } from '@/core/logic/effects';
 import { useNewId, useToday } from '@/store/deviceContext';
 import { useFigures } from '@/store/openPurse';
+import { OverdrawnWarning } from '../components/OverdrawnWarning';
+import { pocketsWithout } from '../pockets';
 
 export function MoveMoneyScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,10 +28,12 @@ export function MoveMoneyScreen(): ReactNode {
   const id = useNewId();
   const today = useToday();
   const { original, reasonRule, recordOrCorrect } = useCorrection('transfer');
+  const [before] = useState(() => pocketsWithout(figures, original));
 
+  const amountRule = rules.amount({ currency });
   const form = useSchemaForm(
     z.object({
-      amount: rules.amount({ currency }),
+      amount: amountRule,
       into: z.enum(POCKETS),
       date: rules.day,
       reason: reasonRule,
@@ -41,6 +46,9 @@ export function MoveMoneyScreen(): ReactNode {
     },
   );
   const { control } = form;
+  const [typedAmount, into] = useWatch({ control, name: ['amount', 'into'] });
+  const intoCash = (amountRule.safeParse(typedAmount).data ?? 0) * (into === 'cash' ? 1 : -1);
+  const change = { cash: intoCash, electronic: -intoCash };
 
   return (
     <PurseForm
@@ -62,12 +70,13 @@ export function MoveMoneyScreen(): ReactNode {
           icon: MONEY_ICONS[value],
         }))}
       />
+      <OverdrawnWarning {...{ before, change }} />
       <FormDate control={control} name="date" label={t('common.date')} />
       {original && <FormReason control={control} name="reason" />}
       <Card>
         {POCKETS.map((pocket) => (
-          <FigureRow key={pocket} label={t(`cash.move.now.${pocket}`)}>
-            <Money amount={figures[pocket]} />
+          <FigureRow key={pocket} label={t(`cash.move.${intoCash ? 'after' : 'now'}.${pocket}`)}>
+            <Money amount={intoCash ? before[pocket] + change[pocket] : figures[pocket]} />
           </FigureRow>
         ))}
       </Card>

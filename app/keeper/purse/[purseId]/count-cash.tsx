@@ -1,0 +1,1 @@
+export { CountCashScreen as default } from '@/features/cash/screens/CountCashScreen';
