@@ -105,6 +105,7 @@ function logbook(t: TFunction): Record<number, Action[]> {
       spend('provisions', 16_240, text.market, BY_CARD),
     ],
     17: [
+      savePeople([sofie]),
       saveBudget(budgetWithDockNights(4)),
       issueBudgetRound,
       payDues('cash', maren, jonas, pia, sofie, tomas),
