@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { sumBy } from '@/core/logic/arithmetic';
 import type { Statement } from '@/core/logic/personStatement';
 import type { Purse } from '@/core/models/purse';
 import { fileName } from '@/core/text/fileName';
@@ -7,9 +8,7 @@ import { html, renderPage, tiles, type Markup } from '@/features/exports/html';
 import { wordStatement, type Sum, type SumLine } from './wordStatement';
 
 // A crew that changes often makes many lines. Smaller type, then columns, keep them on one page.
-const ROOMY_LINES = 24;
-const LINES_A_COLUMN = 36;
-const MOST_COLUMNS = 3;
+const MOST_LINES = { roomy: 18, close: 28, aColumn: 24 };
 
 const STYLES = html`<style>
   h2 {
@@ -20,11 +19,23 @@ const STYLES = html`<style>
     align-items: flex-start;
     gap: 10pt;
   }
+  .columns + table {
+    margin-top: 0.75pt;
+  }
   .detail {
     margin-left: 0.6em;
   }
   .note {
     margin-top: 3pt;
+  }
+  .close td {
+    padding: 0.75pt 4pt;
+    font-size: 8.5pt;
+    line-height: 1.2;
+  }
+  .dense h2 {
+    margin: 7pt 0 2pt;
+    font-size: 10pt;
   }
   .dense td {
     padding: 0.5pt 2pt;
@@ -33,10 +44,16 @@ const STYLES = html`<style>
   }
 </style>`;
 
-function inColumns(lines: readonly SumLine[]): SumLine[][] {
-  const count = Math.min(MOST_COLUMNS, Math.ceil(lines.length / LINES_A_COLUMN));
-  const height = Math.ceil(lines.length / count);
-  return Array.from({ length: count }, (_, at) => lines.slice(at * height, (at + 1) * height));
+function spacingOf(sums: readonly Sum[]): string {
+  const count = sumBy(sums, ({ lines }) => lines.length + 1);
+  if (count <= MOST_LINES.roomy) return 'roomy';
+  return count <= MOST_LINES.close ? 'close' : 'dense';
+}
+
+function inColumns(lines: SumLine[]): SumLine[][] {
+  if (lines.length <= MOST_LINES.aColumn) return [lines];
+  const half = Math.ceil(lines.length / 2);
+  return [lines.slice(0, half), lines.slice(half)];
 }
 
 /** One person's statement as a page to print, and the name of its PDF. */
@@ -78,7 +95,6 @@ export function statementPage(
     },
     { label: t('statement.roundDue'), value: money(statement.owedOnRounds) },
   ]);
-  const dense = sums.flatMap(({ lines, total }) => [...lines, total]).length > ROOMY_LINES;
   const name = fileName(purse.name, 'pdf', statement.person.name);
   const page = renderPage({
     locale: formats.locale,
@@ -90,7 +106,7 @@ export function statementPage(
     ),
     styles: STYLES,
     body: html`${headline} ${note(t('statement.difference'))}
-      <div class="${dense && 'dense'}">${sums.map(section)}</div>
+      <div class="${spacingOf(sums)}">${sums.map(section)}</div>
       ${note(t('statement.pdf.asOf', { when: formats.instant(now) }))}`,
   });
   return { name, page };

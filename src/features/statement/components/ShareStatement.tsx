@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Column, Text } from '@/components/ui';
 import type { Statement } from '@/core/logic/personStatement';
+import { useLongTask } from '@/features/backup/hooks/useLongTask';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useDevice } from '@/store/deviceContext';
 import { useOpenPurse } from '@/store/openPurse';
@@ -12,37 +13,26 @@ export function ShareStatement({ statement }: { statement: Statement }): ReactNo
   const formats = useFormats();
   const { shareSheet, now } = useDevice();
   const { snapshot, viewer } = useOpenPurse();
-  const sharing = useRef(false);
-  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const { fraction, run } = useLongTask();
+  const [failed, setFailed] = useState(false);
 
   async function share(): Promise<void> {
-    if (sharing.current) return;
-    sharing.current = true;
-    setState('busy');
-    const { name, page } = statementPage(
-      t,
-      formats,
-      snapshot.purse,
-      statement,
-      now().toISOString(),
-    );
-    await shareSheet.sharePdf(name, page).then(
-      () => setState('idle'),
-      () => setState('failed'),
-    );
-    sharing.current = false;
+    setFailed(false);
+    const madeAt = now().toISOString();
+    const { name, page } = statementPage(t, formats, snapshot.purse, statement, madeAt);
+    await shareSheet.sharePdf(name, page).catch(() => setFailed(true));
   }
 
   return (
     <Column>
-      {state === 'failed' && <Banner tone="danger" message={t('statement.pdf.failed')} />}
+      {failed && <Banner tone="danger" message={t('statement.pdf.failed')} />}
       <Button
         kind="secondary"
         icon="share-outline"
         label={t('statement.pdf.action')}
-        busy={state === 'busy'}
+        busy={fraction !== null}
         disabled={viewer === 'sample'}
-        onPress={() => void share()}
+        onPress={() => void run(share)}
       />
       {viewer === 'sample' && (
         <Text variant="small" tone="muted" align="center">
