@@ -78,9 +78,12 @@ export function keeperStandIns({ sql = openNodeSql(), ...overrides } = {}) {
     purses: createSqlitePurses(connectDatabase(async () => sql)),
     photos: {
       take: jest.fn(async () => ({ ok: true, value: null })),
+      recover: jest.fn(async () => null),
+      adopt: jest.fn(async (value) => ({ ok: true, value })),
       openSettings: jest.fn(async () => undefined),
     },
     filePicker: { pick: jest.fn(async () => null) },
+    incomingFiles: { shared: jest.fn(() => []), openedAt: jest.fn(() => []), release: jest.fn() },
     crewUrl: 'https://crew.example',
     readAsset: async () => new Uint8Array([0xff, 0xd8, 0xff, 0xd9]),
     ...overrides,

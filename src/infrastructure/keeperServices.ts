@@ -4,6 +4,7 @@ import { connectDatabase } from './database/connection';
 import { createSqlitePurses } from './database/sqlitePurses';
 import { createDeviceServices } from './deviceServices';
 import { filePicker } from './documents/filePicker';
+import { incomingFiles } from './incoming/incomingFiles';
 import { photos } from './photos/photos';
 import { crewUrl } from './relay/addresses';
 import { readAsset } from './storage/readAsset';
@@ -15,6 +16,7 @@ export function createKeeperServices(): KeeperServices {
     purses: createSqlitePurses(database),
     photos,
     filePicker,
+    incomingFiles,
     crewUrl,
     readAsset,
   };

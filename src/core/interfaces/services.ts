@@ -1,4 +1,5 @@
 import type { FilePicker, ShareSheet } from './documents';
+import type { IncomingFiles } from './incomingFiles';
 import type { PhotoSource } from './photos';
 import type { PurseRepository } from './purseRepository';
 import type { Relay } from './relay';
@@ -28,6 +29,7 @@ export interface KeeperServices extends DeviceServices {
   purses: PurseRepository;
   photos: PhotoSource;
   filePicker: FilePicker;
+  incomingFiles: IncomingFiles;
   /** Where the crew's web app is served. */
   crewUrl: string | null;
   /** The bytes of a file that is bundled with the app. */

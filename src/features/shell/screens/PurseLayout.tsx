@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PurseChromeContext, type PurseChrome } from '@/components/purse';
+import { ResumeUnsavedWork } from '@/features/expenses/components/ResumeUnsavedWork';
 import { SampleMarker } from '@/features/sample/components/SampleMarker';
 import { SamplePurse } from '@/features/sample/components/SamplePurse';
 import { SAMPLE_ID } from '@/navigation/paths';
@@ -32,6 +33,7 @@ export function PurseLayout(): ReactNode {
   ) : (
     <StoredPurse key={purseId} purseId={purseId}>
       {screens}
+      <ResumeUnsavedWork />
     </StoredPurse>
   );
 }
