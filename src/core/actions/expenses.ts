@@ -1,11 +1,13 @@
 import { followUpCap } from '@/core/logic/expenses';
 import { findEntry } from '@/core/logic/ledger';
 import type { Expense } from '@/core/models/entry';
+import type { Photo } from '@/core/models/receipt';
 import type { Snapshot } from '@/core/models/snapshot';
 import { succeed } from '@/core/result';
 import { together, type Action } from './action';
 import { recordEntries } from './entries';
 import { correctEntry, hasSamePayer, type Mistake } from './mistakes';
+import { attachReceipt } from './receipts';
 
 export type NewExpense = Omit<Expense, 'recordedAt' | 'replaces'>;
 
@@ -46,3 +48,6 @@ export function saveExpense(expense: NewExpense, correction?: ExpenseCorrection)
     )(snapshot, stamp);
   };
 }
+
+export const withPhoto = (expenseId: string, photo: Photo | null): Action =>
+  photo ? attachReceipt({ id: photo.id, expenseId, size: photo.bytes.length }) : succeed;

@@ -1,4 +1,4 @@
-import { attachReceipt } from '@/core/actions/receipts';
+import { withPhoto } from '@/core/actions/expenses';
 import type { Photo } from '@/core/models/receipt';
 import type { Result } from '@/core/result';
 import type { DraftFiles } from '@/store/draftFiles';
@@ -10,8 +10,15 @@ export const attachPhoto = (
   perform: NonNullable<OpenPurse['perform']>,
   expenseId: string,
   photo: Photo,
-): Promise<Result> =>
-  perform(attachReceipt({ id: photo.id, expenseId, size: photo.bytes.length }), [photo]);
+): Promise<Result> => perform(withPhoto(expenseId, photo), [photo]);
+
+export async function storedPhoto(
+  load: OpenPurse['loadPhoto'],
+  id?: string | null,
+): Promise<Photo | null> {
+  const bytes = id ? await load(id) : null;
+  return id && bytes ? { id, bytes } : null;
+}
 
 /** Notes which saved expense the camera is open for, or with null that it has closed. */
 export const noteAwaitingPhoto = (drafts: DraftFiles, expenseId: string | null): Promise<void> =>

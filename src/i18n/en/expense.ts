@@ -72,6 +72,10 @@ export const expense = {
       title: 'This entry is struck',
       message: 'It no longer counts. If it was corrected, use the entry that replaced it.',
     },
+    orphaned: {
+      title: 'Its expense is struck',
+      message: 'A reimbursement that outlived its expense can be struck, but not corrected.',
+    },
     handled: {
       title: 'Already dealt with',
       message: 'This received expense has been added, linked or dismissed.',

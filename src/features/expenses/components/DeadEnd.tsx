@@ -6,7 +6,7 @@ import { goBack } from '@/navigation/goBack';
 import { useOpenPurse } from '@/store/openPurse';
 
 export type DeadEndCause =
-  'missing' | 'struck' | 'handled' | 'paidByPurse' | 'reimbursement' | 'moneyBack';
+  'missing' | 'struck' | 'orphaned' | 'handled' | 'paidByPurse' | 'reimbursement' | 'moneyBack';
 
 /** Stands in for a screen whose address names an entry that it cannot work on. */
 export function DeadEnd({ title, cause }: { title: string; cause: DeadEndCause }): ReactNode {

@@ -55,6 +55,7 @@ export function ExpenseForm({ title, origin, restored }: Props): ReactNode {
       onDiscard={() => void draft.end()}
       summary={
         <ShortPocket
+          id={draft.id}
           pocket={expense.payer === 'purseElectronic' ? 'electronic' : 'cash'}
           taken={
             expense.payer === 'person'

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useMoney } from '@/components/purse';
 import { Text } from '@/components/ui';
 import { effectOn, type Pocket } from '@/core/logic/effects';
+import { findEntry } from '@/core/logic/ledger';
 import type { Entry } from '@/core/models/entry';
-import { useFigures } from '@/store/openPurse';
+import { useFigures, useOpenPurse } from '@/store/openPurse';
 
 interface Props {
+  /** The entry being made. Once it is saved, the figures hold it already. */
+  id: string;
   pocket: Pocket;
   /** What saving would take out of it. */
   taken: number;
@@ -15,11 +18,12 @@ interface Props {
 }
 
 /** Warns when saving would take a pocket below zero. It never blocks the save. */
-export function ShortPocket({ pocket, taken, original }: Props): ReactNode {
+export function ShortPocket({ id, pocket, taken, original }: Props): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
+  const { snapshot } = useOpenPurse();
   const left = useFigures()[pocket] - (original ? effectOn(pocket, original) : 0) - taken;
-  if (taken === 0 || left >= 0) return null;
+  if (taken === 0 || left >= 0 || findEntry(snapshot, id)) return null;
   return (
     <Text variant="small" tone="warning" align="center" aria-live="polite">
       {t(`expense.short.${pocket}`, { amount: money(-left) })}

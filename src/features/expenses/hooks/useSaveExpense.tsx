@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { Perform } from '@/components/form';
 import { useQuestion } from '@/components/ui';
 import { together, type Action } from '@/core/actions/action';
-import { saveExpense, type NewExpense } from '@/core/actions/expenses';
+import { saveExpense, withPhoto, type NewExpense } from '@/core/actions/expenses';
 import { closeInbound } from '@/core/actions/inbound';
 import { hasSamePayer } from '@/core/actions/mistakes';
-import { attachReceipt } from '@/core/actions/receipts';
 import { findLikelyDuplicate } from '@/core/logic/expenses';
-import type { Photo } from '@/core/models/receipt';
 import type { Result } from '@/core/result';
 import { storageFailure } from '@/core/storageFailure';
 import { useKeepReimbursementQuestion } from '@/features/ledger/hooks/useKeepReimbursementQuestion';
+import { storedPhoto } from '@/features/receipts/attachPhoto';
 import { useOpenPurse } from '@/store/openPurse';
 import { ExpenseCard } from '../components/ExpenseCard';
 import { toExpense, type ExpenseOrigin, type ExpenseValues } from '../expenseForm';
@@ -49,20 +48,13 @@ export function useSaveExpense(origin: ExpenseOrigin, draft: DraftKeeping): Save
     return wanted ? saveExpense(expense) : null;
   }
 
-  async function receivedPhoto(): Promise<Photo | null> {
-    const id = received?.photoId;
-    const bytes = id ? await loadPhoto(id) : null;
-    return id && bytes ? { id, bytes } : null;
-  }
-
   const save: SaveExpense['save'] = async (values, perform) => {
     const expenseId = draft.id;
     const record = await confirm(toExpense(expenseId, values, origin), values.reason);
     if (!record) return null;
 
-    const photo = draft.photo ?? (await receivedPhoto());
-    const steps = [record];
-    if (photo) steps.push(attachReceipt({ id: photo.id, expenseId, size: photo.bytes.length }));
+    const photo = draft.photo ?? (await storedPhoto(loadPhoto, received?.photoId));
+    const steps = [record, withPhoto(expenseId, photo)];
     if (received) steps.push(closeInbound(received.id, 'added', expenseId));
     const saved = await perform(together(...steps), photo ? [photo] : []);
     if (saved.ok) await draft.end();

@@ -1,0 +1,1 @@
+export { MoneyBackScreen as default } from '@/features/expenses/screens/FollowUpScreens';

@@ -1,0 +1,1 @@
+export { ReimburseScreen as default } from '@/features/expenses/screens/FollowUpScreens';
