@@ -1,8 +1,9 @@
+import { isSameArrival } from '@/core/exchange/matching';
 import type { InboundExpense } from '@/core/models/inbound';
+import type { Photo } from '@/core/models/receipt';
 import { fail, succeed } from '@/core/result';
-import type { Action } from './action';
-
-const FACTS = ['sourceId', 'date', 'amount', 'currency', 'description', 'category'] as const;
+import { together, type Action } from './action';
+import { withPhoto } from './expenses';
 
 function changeInbound(id: string, changes: Partial<InboundExpense>): Action {
   return (snapshot) => {
@@ -19,7 +20,7 @@ export function receiveInbound(item: InboundExpense): Action {
   return (snapshot, stamp) => {
     if (snapshot.inbound.some(({ id }) => id === item.id)) return succeed(snapshot);
     const twin = snapshot.inbound.find(
-      (other) => other.status === 'pending' && FACTS.every((fact) => other[fact] === item[fact]),
+      (other) => other.status === 'pending' && isSameArrival(other, item),
     );
     if (!twin) return succeed({ ...snapshot, inbound: [...snapshot.inbound, item] });
     if (twin.photoId || !item.photoId) return succeed(snapshot);
@@ -30,6 +31,9 @@ export function receiveInbound(item: InboundExpense): Action {
 /** The item lets go of its photo, so attach that to the expense in the same save to keep it. */
 export const closeInbound = (id: string, status: 'linked' | 'added', expenseId: string): Action =>
   changeInbound(id, { status, expenseId, photoId: null });
+
+export const linkInbound = (id: string, expenseId: string, photo: Photo | null): Action =>
+  together(withPhoto(expenseId, photo), closeInbound(id, 'linked', expenseId));
 
 export const dismissInbound = (id: string): Action => changeInbound(id, { status: 'dismissed' });
 

@@ -1,0 +1,1 @@
+export { InboundScreen as default } from '@/features/inbound/screens/InboundScreen';
