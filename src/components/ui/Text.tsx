@@ -49,7 +49,7 @@ export const useToneStyles = themedStyles((palette) => ({
 
 const useStyles = themedStyles(() => ({
   ...TEXT_VARIANTS,
-  withinParent: { flexShrink: 1, maxWidth: '100%' },
+  withinParent: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },

@@ -113,7 +113,7 @@ function logbook(t: TFunction): Record<number, Action[]> {
       spend('ashore', 23_400, text.harbourDinner),
     ],
     18: [
-      record({ kind: 'transfer', amount: 20_000, into: 'cash' }),
+      record({ kind: 'transfer', amount: 15_000, into: 'cash' }),
       spend('fees', 7000, text.park),
       spend('lunch', 8420, text.market),
       spend('contingency', 6490, text.boathook),
