@@ -32,6 +32,7 @@ export const ledger = {
   detail: {
     entry: 'Entry',
     note: 'Note',
+    receipt: 'Receipt',
     nets: 'Each person’s net at that moment',
     recorded: 'Recorded {{time}}',
     struckAt: 'Left out of every total since {{time}}.',

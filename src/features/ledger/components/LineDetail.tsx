@@ -4,10 +4,11 @@ import { Text } from '@/components/ui';
 import { linksOf, type Relation } from '@/core/logic/entryLinks';
 import { isEntry, type LedgerLine } from '@/core/logic/journal';
 import { strikesOf } from '@/core/logic/ledger';
-import type { Entry } from '@/core/models/entry';
+import type { Entry, Expense } from '@/core/models/entry';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { EntryCard } from './EntryCard';
+import { EntryReceipt } from './EntryReceipt';
 import { LinkedEntries } from './LinkedEntries';
 import { NoteDetail } from './NoteDetail';
 import { RoundDues } from './RoundDues';
@@ -16,6 +17,7 @@ import { WhoBearsIt } from './WhoBearsIt';
 /** What an unstruck entry offers. It is handed in, so that the crew's build holds none of it. */
 export interface Editing {
   Actions: ComponentType<{ entry: Entry }>;
+  AttachReceipt: ComponentType<{ expense: Expense }>;
 }
 
 interface Props<Line> {
@@ -39,6 +41,9 @@ function EntryDetail({ line: entry, onOpen, editing }: Props<Entry>): ReactNode 
       <EntryCard entry={entry} />
       {stands && editing && <editing.Actions entry={entry} />}
       {linked('replacedBy')}
+      {entry.kind === 'expense' && (
+        <EntryReceipt expense={entry} Attach={stands ? editing?.AttachReceipt : undefined} />
+      )}
       {linked('parent')}
       {entry.kind === 'round' && <RoundDues roundId={entry.id} />}
       {linked('children')}
