@@ -10,7 +10,7 @@ export const ledger = {
     cash: '{{amount}} in cash now',
     clear: 'Show all',
   },
-  cashAfter: 'Cash after: {{amount}}',
+  cashAfter: 'Cash after',
   noMatch: {
     title: 'Nothing matches',
     message: 'Try another word or amount, or fewer filters.',
@@ -40,8 +40,8 @@ export const ledger = {
   facts: {
     category: 'Category',
     paidBy: 'Paid by',
-    purseCash: 'The purse, in cash',
-    purseElectronic: 'The purse, electronically',
+    purseCash: 'Purse, cash',
+    purseElectronic: 'Purse, electronic',
     reimbursed: 'Reimbursed',
     credited: 'Credited against rounds',
     unpaid: 'Not reimbursed',

@@ -50,4 +50,4 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '48.5%' } });

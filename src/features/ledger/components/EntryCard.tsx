@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Money } from '@/components/purse';
-import { Banner, Card, FigureRow, Row, Rule, Text } from '@/components/ui';
+import { Banner, Card, Column, FigureRow, Row, Rule, Text } from '@/components/ui';
 import { strikesOf } from '@/core/logic/ledger';
 import type { Entry } from '@/core/models/entry';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -25,9 +25,11 @@ export function EntryCard({ entry }: { entry: Entry }): ReactNode {
     <Card testID="entry-card">
       <Row gap="md">
         <EntryEmblem entry={entry} />
-        <Text variant="heading" role="heading" aria-level={2} grow {...crossed}>
-          {words.title}
-        </Text>
+        <Column grow>
+          <Text variant="heading" role="heading" aria-level={2} {...crossed}>
+            {words.title}
+          </Text>
+        </Column>
       </Row>
       <Row wrap>
         <Text variant={words.amount.length > LONG_AMOUNT ? 'title' : 'figure'} {...crossed}>

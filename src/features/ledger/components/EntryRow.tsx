@@ -16,8 +16,8 @@ export interface EntryRowProps {
   dated?: boolean;
   /** In place of the entry's own amount, such as its effect on the cash. */
   figure?: Partial<Pick<EntryWords, 'amount' | 'flow'>>;
-  /** A running balance, in words. */
-  balance?: string;
+  /** A running balance. */
+  balance?: { label: string; amount: string };
 }
 
 export function EntryRow(props: EntryRowProps): ReactNode {
@@ -29,7 +29,8 @@ export function EntryRow(props: EntryRowProps): ReactNode {
   const detail = dated ? `${formats.day(entry.date)} · ${words.detail}` : words.detail;
   const struck = words.struck !== null;
   const receipt = findReceipt(snapshot, entry.id) && t('entries.hasReceipt');
-  const spoken = [words.title, words.struck, words.amount, words.flow, detail, receipt, balance];
+  const spoken = [words.title, words.struck, words.amount, words.flow, detail, receipt];
+  if (balance && !struck) spoken.push(balance.label, balance.amount);
 
   return (
     <ListRow
@@ -44,9 +45,14 @@ export function EntryRow(props: EntryRowProps): ReactNode {
             {detail}
           </Text>
           {balance && !struck && (
-            <Text variant="label" tone="accent" tabular>
-              {balance}
-            </Text>
+            <Row gap="xs" wrap>
+              <Text variant="small" tone="muted">
+                {balance.label}
+              </Text>
+              <Text variant="label" tabular>
+                {balance.amount}
+              </Text>
+            </Row>
           )}
           {struck && (
             <Text variant="label" tone="danger">

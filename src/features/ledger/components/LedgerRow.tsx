@@ -21,7 +21,7 @@ function CashRow(props: EntryRowProps): ReactNode {
     <EntryRow
       {...props}
       figure={{ amount: money(amount) }}
-      balance={t('ledger.cashAfter', { amount: money(balance) })}
+      balance={{ label: t('ledger.cashAfter'), amount: money(balance) }}
     />
   );
 }
