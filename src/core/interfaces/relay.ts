@@ -3,7 +3,7 @@ import type { Result } from '@/core/result';
 /**
  * `unreachable` is everything worth trying again: no connection, a timeout, a busy or failing relay,
  * or an answer from something else. It may carry `retryAfterMs`. `conflict` carries the relay's
- * `version`. `tooLarge` is `by` the `relay`, or by a `proxy` that limits each request's size.
+ * `version`. `tooLarge` carries a `scope`: the whole `purse`, or this one `request`.
  */
 export type RelayProblem =
   'unreachable' | 'notFound' | 'forbidden' | 'gone' | 'conflict' | 'tooLarge';

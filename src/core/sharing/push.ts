@@ -99,7 +99,7 @@ async function sendReceipts(
     const put = await relay.putReceipt(access, receipt.id, sealed);
     if (!put.ok) {
       if (put.problem.code !== 'tooLarge') return put;
-      if (put.problem.values?.by === 'proxy') return succeed({ ...room, bytesEach: size - 1 });
+      if (put.problem.values?.scope === 'request') return succeed({ ...room, bytesEach: size - 1 });
       // Receipts that could not be deleted may be all that is in the way.
       return cleared.ok ? succeed({ ...room, totalBytes: heldBytes + size - 1 }) : cleared;
     }

@@ -46,8 +46,10 @@ export function jsonOf(answer: Answer): Record<string, unknown> | null {
 function failureOf(answer: Answer): Failure<RelayProblem> {
   // The relay refuses in JSON. A marina's "403 Forbidden" page says nothing about the purse.
   const json = jsonOf(answer);
-  if (answer.status === 413) return fail('tooLarge', { by: json ? 'relay' : 'proxy' });
-  const refusal = json && REFUSALS[answer.status];
+  if (answer.status === 413) {
+    return fail('tooLarge', { scope: json && json.error !== 'too-large' ? 'purse' : 'request' });
+  }
+  const refusal = json && json.error !== 'no-such-call' && REFUSALS[answer.status];
   if (refusal && refusal !== 'conflict') return fail(refusal);
   if (refusal && Number.isSafeInteger(json.version)) {
     return fail(refusal, { version: Number(json.version) });

@@ -92,6 +92,7 @@ export async function attemptRemoval(
   const deleted = access && (await relay.deletePurse(access));
   // Without the right token there is nothing left to try, and the copy expires by itself.
   if (deleted && !deleted.ok && deleted.problem.code !== 'forbidden') {
+    store.setEntry('pending', copy.lookupId, { holdup: 'waiting' });
     throw new TryAgainLater(deleted.problem);
   }
   await vault.dropDeleteAccess(copy.lookupId);

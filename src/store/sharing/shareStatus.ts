@@ -1,5 +1,5 @@
 import type { ReceiptCount } from '@/core/sharing/push';
-import { copyOf, type Share } from '@/core/sharing/record';
+import { copyOf, type Copy, type Share } from '@/core/sharing/record';
 import type { Holdup, SharingState } from './sharingStore';
 
 export type PushState = 'off' | 'upToDate' | 'sending' | Holdup;
@@ -10,11 +10,10 @@ export interface ShareStatus {
   /** Null until its first push has succeeded: before that it would open nothing. */
   code: string | null;
   pushedAt: string | null;
-  /** How far the making of a code has come, from 0 to 1. */
-  making: number | null;
+  isMakingCode: boolean;
   receipts: ReceiptCount | null;
   skippedReceiptIds: readonly string[];
-  /** An earlier code's copy is still waiting to be deleted. */
+  /** An earlier code's copy could not be deleted yet. */
   oldCodeAlive: boolean;
   /** A restored backup has named a copy that this device does not update. */
   hasLeftover: boolean;
@@ -30,17 +29,19 @@ function stateOf({ pending, codes, online }: SharingState, { lookupId }: Share):
 }
 
 export function shareStatusOf(sharing: SharingState, purseId: string): ShareStatus {
-  const { record, codes, pending, making } = sharing;
+  const { record, codes, pending, making, online } = sharing;
   const share = copyOf(record.shares, purseId);
   const state = share ? stateOf(sharing, share) : 'off';
+  const isOverdue = ({ lookupId }: Copy): boolean =>
+    !online || pending[lookupId]?.holdup === 'waiting' || Boolean(share?.pushedAt);
   return {
     state,
     code: (share?.pushedAt && state !== 'codeRefused' && codes[share.lookupId]) || null,
     pushedAt: share?.pushedAt ?? null,
-    making: making[purseId] ?? null,
+    isMakingCode: making[purseId] !== undefined,
     receipts: (share && pending[share.lookupId]?.receipts) ?? null,
     skippedReceiptIds: share?.skippedReceiptIds ?? NONE,
-    oldCodeAlive: copyOf(record.removals, purseId) !== undefined,
+    oldCodeAlive: record.removals.some((copy) => copy.purseId === purseId && isOverdue(copy)),
     hasLeftover: copyOf(record.leftovers, purseId) !== undefined,
   };
 }

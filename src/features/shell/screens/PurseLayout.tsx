@@ -5,6 +5,7 @@ import { PurseChromeContext, type PurseChrome } from '@/components/purse';
 import { ResumeUnsavedWork } from '@/features/expenses/components/ResumeUnsavedWork';
 import { SampleMarker } from '@/features/sample/components/SampleMarker';
 import { SamplePurse } from '@/features/sample/components/SamplePurse';
+import { PushStateButton } from '@/features/sharing/components/PushStateButton';
 import { SAMPLE_ID } from '@/navigation/paths';
 import { PurseMenu } from '../components/PurseMenu';
 import { ScreenStack } from '../components/ScreenStack';
@@ -16,7 +17,12 @@ export function PurseLayout(): ReactNode {
   const isSample = purseId === SAMPLE_ID;
   const chrome = useMemo<PurseChrome>(
     () => ({
-      actions: <PurseMenu />,
+      actions: (
+        <>
+          <PushStateButton />
+          <PurseMenu />
+        </>
+      ),
       notice: isSample && <SampleMarker />,
       exit: { label: t('shell.allPurses'), go: () => router.dismissTo('/') },
     }),

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Column, IconTile, Meter, Row, Text } from '@/components/ui';
+import type { ReceiptCount } from '@/core/sharing/push';
+import { useFormats } from '@/i18n/LocaleProvider';
+import { useOpenPurse } from '@/store/openPurse';
+import type { ShareStatus } from '@/store/sharing/shareStatus';
+import { usePushNow } from '../hooks/usePushNow';
+import { isUnderWay, PUSH_STATE_LOOKS } from '../pushStates';
+
+function ReceiptProgress({ sent, total }: ReceiptCount): ReactNode {
+  const { t } = useTranslation();
+  const words = t('sharing.receipts.progress', { sent, count: total });
+  return (
+    <Column gap="xs">
+      <Meter label={words} fraction={sent / total} />
+      <Text variant="small" tone="muted" tabular aria-hidden>
+        {words}
+      </Text>
+    </Column>
+  );
+}
+
+interface Props {
+  status: ShareStatus;
+  /** In place of "Push update". */
+  action?: ReactNode;
+}
+
+export function PushCard({ status: { state, pushedAt, receipts }, action }: Props): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { viewer } = useOpenPurse();
+  const pushNow = usePushNow();
+  const { icon, tone } = PUSH_STATE_LOOKS[state];
+
+  return (
+    <Card testID="push-card">
+      <Row gap="md">
+        <IconTile name={icon} tone={tone} />
+        <Column gap="none" grow>
+          <Text variant="strong">{t(`sharing.states.${state}`)}</Text>
+          <Text variant="small" tone="muted">
+            {pushedAt
+              ? t('sharing.lastUpdated', { time: formats.instant(pushedAt) })
+              : t('sharing.neverUpdated')}
+          </Text>
+        </Column>
+      </Row>
+      {state !== 'off' && !isUnderWay(state) && (
+        <Text variant="small" role="alert">
+          {t(`sharing.remedies.${state}`)}
+        </Text>
+      )}
+      {receipts && <ReceiptProgress {...receipts} />}
+      {action || (
+        <Button
+          kind="secondary"
+          compact
+          label={t('sharing.pushUpdate')}
+          disabled={viewer !== 'keeper'}
+          onPress={pushNow}
+        />
+      )}
+    </Card>
+  );
+}
