@@ -44,6 +44,23 @@ onEachStorage((newRelay) => {
     }
   });
 
+  test('gives each of many reads at once its own answer', async () => {
+    const reads = [];
+    for (let version = 2; version < 9; version += 1) {
+      const [live, deleted, unknown] = [purseOn(send), await sharedPurseOn(send), purseOn(send)];
+      await Promise.all([live.push(version), deleted.delete()]);
+      reads.push(
+        [unknown.get, { status: 404 }],
+        [live.get, { status: 200, text: `ledger ${version}` }],
+        [deleted.get, { status: 404 }],
+        [() => live.get({ 'if-none-match': `"${version}"` }), { status: 304 }],
+        [live.get, { status: 200, text: `ledger ${version}` }],
+      );
+    }
+    const answers = await Promise.all(reads.map(([read]) => read()));
+    expect(answers).toMatchObject(reads.map(([, expected]) => expected));
+  });
+
   test('accepts a repeated push, and refuses any other that is not higher', async () => {
     const purse = purseOn(send);
     const version = 999_999_999_999_999;

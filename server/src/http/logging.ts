@@ -19,9 +19,11 @@ class OneLineAnAnswer extends LogController {
 
 export function loggingAt(
   level: Settings['logLevel'],
-): Pick<FastifyServerOptions, 'logger' | 'logController'> {
+): Pick<FastifyServerOptions, 'logger' | 'logController' | 'childLoggerFactory'> {
   return {
     logController: new OneLineAnAnswer(),
+    // One line an answer needs no request id to tie lines together.
+    childLoggerFactory: (logger) => logger,
     logger: level !== 'silent' && {
       level,
       serializers: {

@@ -9,6 +9,12 @@ const SWAP_PURSE = `
     ledger_hash = decode($6, 'hex'), ledger = $7
   WHERE id = $1 AND revision = $8`;
 
+/** The LIMIT keeps this an index lookup inside a join. */
+export const selectLedger = (id: string, knownVersion: string): string => `
+  SELECT version::float8, ${UPDATED_AT}, ledger IS NULL AS wiped,
+    CASE WHEN version <> ${knownVersion} THEN ledger END AS sealed
+  FROM purses WHERE id = ${id} LIMIT 1`;
+
 /**
  * Each write is one statement, and so one transaction and one round trip. It counts one row if the
  * purse still had the expected revision, and otherwise changes nothing.
@@ -20,10 +26,12 @@ export const STATEMENTS = {
       (SELECT coalesce(json_object_agg(id, octet_length(sealed)), '{}')
         FROM receipts WHERE purse_id = $1) AS receipts
     FROM purses WHERE id = $1`,
-  ledger: `
-    SELECT version::float8, ${UPDATED_AT}, ledger IS NULL AS wiped,
-      CASE WHEN version <> $2 THEN ledger END AS sealed
-    FROM purses WHERE id = $1`,
+  // With JSON PostgreSQL keeps one plan. With arrays it would plan again for each batch's length.
+  // The driver reads only text, and base64 decodes in half the time that hex takes.
+  ledgers: `
+    SELECT place, version, "updatedAt", wiped, encode(sealed, 'base64') AS base64
+    FROM json_to_recordset($1) AS asked (place int, purse uuid, known bigint),
+      LATERAL (${selectLedger('purse', 'known')}) found`,
   receipt: `
     SELECT (SELECT sealed FROM receipts WHERE purse_id = $1 AND id = $2) FROM purses WHERE id = $1`,
   pushedBefore: `

@@ -1,16 +1,28 @@
 import { Pool, type QueryResultRow } from 'pg';
 import {
   StorageUnavailable,
+  type Lookup,
   type PurseRecord,
   type Storage,
   type StoredLedger,
   type Write,
 } from '../rules/storage';
 import type { Settings } from '../settings';
+import { inBatches } from './batches';
 import { connectionTo, describeFailure } from './connection';
 import { STATEMENTS, type StatementName } from './statements';
 
 const QUERY_TIMEOUT_MS = 20_000;
+const LEDGERS_A_QUERY = 8;
+
+interface LedgerRow extends Omit<StoredLedger, 'sealed'> {
+  place: number;
+  wiped: boolean;
+  base64: string | null;
+}
+
+const ledgerIn = ({ wiped, version, updatedAt, base64 }: LedgerRow): StoredLedger | null =>
+  wiped ? null : { version, updatedAt, sealed: base64 ? Buffer.from(base64, 'base64') : null };
 
 function statementFor(
   id: string,
@@ -47,12 +59,23 @@ export function postgresStorage(settings: Settings): Storage {
       throw new StorageUnavailable(describeFailure(error));
     });
 
+  // A round trip costs the relay more than all else in a read, so reads that arrive together share one.
+  const readLedger = inBatches(
+    LEDGERS_A_QUERY,
+    async (asked: { purse: string; known: number }[]) => {
+      const numbered = JSON.stringify(
+        asked.map(({ purse, known }, place) => ({ place, purse, known })),
+      );
+      const { rows } = await run<LedgerRow>('ledgers', [numbered]);
+      const ledgers: Lookup<StoredLedger>[] = [];
+      for (const row of rows) ledgers[row.place] = ledgerIn(row);
+      return ledgers;
+    },
+  );
+
   return {
     record: async (id) => (await run<PurseRecord>('record', [id])).rows[0],
-    async ledger(id, knownVersion = 0) {
-      const { rows } = await run<StoredLedger & { wiped: boolean }>('ledger', [id, knownVersion]);
-      return rows[0]?.wiped ? null : rows[0];
-    },
+    ledger: (purse, known = 0) => readLedger({ purse, known }),
     async receipt(id, receiptId) {
       const { rows } = await run<{ sealed: Buffer | null }>('receipt', [id, receiptId]);
       return rows[0]?.sealed;
