@@ -19,7 +19,8 @@ export function useDiscardGuard(unsaved: boolean, onDiscard?: () => void): React
     });
     if (!discard) return;
     onDiscard?.();
-    navigation.dispatch(data.action);
+    // Left to itself, dispatch names this screen as the source, which an outer stack does not know.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
   return dialog;
 }

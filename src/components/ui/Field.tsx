@@ -60,6 +60,11 @@ export const useInputStyles = themedStyles((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  tall: {
+    minHeight: 3 * size.target,
+    paddingVertical: space.sm + space.xs,
+    textAlignVertical: 'top',
+  },
   large: {
     minHeight: size.mainButton,
     fontFamily: TEXT_VARIANTS.title.fontFamily,

@@ -39,7 +39,7 @@ export function TextField(props: TextFieldProps): ReactNode {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.text, large && styles.large]}
+          style={[styles.text, large && styles.large, input.multiline && styles.tall]}
         />
         {suffix && <Text tone="muted">{suffix}</Text>}
       </View>

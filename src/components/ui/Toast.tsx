@@ -40,7 +40,8 @@ const useStyles = themedStyles(() => ({
     position: 'absolute',
     left: space.md,
     right: space.md,
-    bottom: size.floatingClearance,
+    // Clear of a footer above the tab bar.
+    bottom: 3 * size.mainButton,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { keeperPaths } from '@/navigation/paths';
 import { usePreferences } from '@/store/deviceContext';
 import { usePurses } from '@/store/keeperContext';
@@ -8,13 +8,14 @@ import { AppFrame } from '../components/AppFrame';
 /** Once per launch, unless a link has opened something else. */
 function ReopenLastPurse(): null {
   const pathname = usePathname();
+  const [launchedAt] = useState(pathname);
   const lastPurseId = usePreferences((state) => state.lastPurseId);
   const listings = usePurses((state) => state.listings);
   const listed = listings !== null;
 
   const reopen = useEffectEvent(() => {
     const last = listings?.ok && listings.value.find(({ id }) => id === lastPurseId);
-    if (last && pathname === '/') router.push(keeperPaths(last.id).home);
+    if (last && launchedAt === '/' && pathname === '/') router.push(keeperPaths(last.id).home);
   });
   useEffect(() => {
     if (listed) reopen();
