@@ -99,3 +99,29 @@ test('the sample opens Export and makes no backup', async ({ page, user }) => {
   await page.goto('/purse/sample/export');
   await expect(user.control('Back up now')).toBeDisabled();
 });
+
+test.describe('in a phone’s browser', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a backup goes to the share sheet, and downloads if that refuses', async ({
+    page,
+    user,
+  }) => {
+    // Chromium on Linux has no share sheet. This one takes a single file.
+    await page.addInitScript(() => {
+      navigator.canShare = () => true;
+      navigator.share = async ({ files }) => {
+        if (window.sharedText) throw new DOMException('Refused', 'NotAllowedError');
+        window.sharedText = await files[0].text();
+      };
+    });
+    await openPurse(user, snapshot);
+    await openExport(user);
+    await user.tap('Back up now');
+    const shared = await (await page.waitForFunction(() => window.sharedText)).jsonValue();
+    expect((await restored(shared)).snapshot).toEqual(snapshot);
+
+    await expect(user.byId('progress')).toHaveCount(0);
+    expect((await restored((await backUp(user)).bytes)).snapshot).toEqual(snapshot);
+  });
+});
