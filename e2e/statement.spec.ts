@@ -36,7 +36,7 @@ test('a statement adds up as shown, and a stretch opens to its expenses', async 
   await openStatement(user, snapshot, ana);
   const amounts = (sum) => user.byId(`sum-${sum}`).getByTestId(/^sum-(line|total)$/);
 
-  await expect(user.byId('settled-now')).toHaveText('If we settled now€136.66Ana gets back');
+  await expect(user.byId('settled-now')).toHaveText('If we settled nowAna gets back€136.66');
   await expect(user.byId('round-due')).toHaveText('Round due€40.00');
   await expect(amounts('putIn')).toHaveText(['€200.00', '€60.00', '−€10.00', '−€20.00', '€230.00']);
   await expect(amounts('costs')).toHaveText(['€33.33', '€10.00', '€0.01', '€43.34']);

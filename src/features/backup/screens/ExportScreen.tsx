@@ -15,10 +15,6 @@ export function ExportScreen(): ReactNode {
     <PurseScreen title={t('backup.export.title')} wide>
       {viewer === 'sample' && <Banner message={t('backup.make.notInSample')} />}
       <SideBySide>
-        <Section title={t('backup.export.documents')}>
-          <StatementExport />
-          <SpreadsheetExport />
-        </Section>
         <Section title={t('backup.export.safety')}>
           <BackupCard />
           {viewer === 'keeper' && (
@@ -26,6 +22,10 @@ export function ExportScreen(): ReactNode {
               <RestoreRow />
             </ListCard>
           )}
+        </Section>
+        <Section title={t('backup.export.documents')}>
+          <StatementExport />
+          <SpreadsheetExport />
         </Section>
       </SideBySide>
     </PurseScreen>

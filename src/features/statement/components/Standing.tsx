@@ -32,12 +32,12 @@ export function Standing({ statement, words }: Props): ReactNode {
         <Text variant="label" tone="muted">
           {t('statement.settledNow')}
         </Text>
+        <Text variant="strong">{words.outcome}</Text>
         <Money
           amount={Math.abs(remaining)}
           variant="figure"
           tone={remaining > 0 ? 'accent' : 'plain'}
         />
-        <Text variant="strong">{words.outcome}</Text>
       </Column>
       <Rule />
       <FigureRow label={t('statement.roundDue')} strong testID="round-due">
