@@ -8,7 +8,7 @@ const LONGEST_LIST = LIMITS.people * 200;
 const INVISIBLE_MARKS = /[\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|\ufe0f/g;
 const ADDRESS = /[<(]?([^\s<(,;"]{1,64})@[\w-]{1,63}\.[\w.-]{1,190}[>)]?/g;
 const PHONE_NUMBER = /\(?\+?\d[\d ()./-]{6,24}\d\)?/g;
-const HEADING = /^[^\n:,;]{1,80}:(?= *\n|[^\n]*,[^\n]*$)/;
+const HEADING = /^[^\n:,;]{1,80}:(?= *\n|[^\n:,]*,[^\n:]*$)/;
 const BEFORE_NAME = /^(?:\[x\]|[^\p{L}])+/iu;
 const AFTER_NAME = /[^\p{L}\p{M}\d.)]{1,80}$/u;
 // Not the stop after an initial.

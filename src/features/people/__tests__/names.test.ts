@@ -21,6 +21,7 @@ test.each([
   ['chat mentions', '@\u2068Ana\u00a0Marić\u2069 @Ben, ~Cleo'],
   ['an address line', '"Marić, Ana" <ana@example.org>, Ben <b@example.org>, Cleo@example.org'],
   ['phone numbers', 'Ana Marić +385 91 234 5678\nBen: (030) 1234567\nCleo, 0171/2345678'],
+  ['phone numbers on one line', 'Ana Marić: 091 234 5678, Ben: 030 1234567, Cleo'],
   ['spreadsheet rows', 'Ana\tMarić\tana@example.org\nBen\t\t\nCleo\t\t'],
   ['spreadsheet rows with figures', 'Ana Marić\t1\t500,00\nBen\t0,5\t250,00\nCleo\t1\t500,00'],
   ['one spreadsheet row', 'Ana Marić\tBen\tCleo'],
