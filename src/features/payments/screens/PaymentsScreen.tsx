@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCorrection } from '@/components/form';
 import { PurseScreen } from '@/components/purse';
 import { NoCrew } from '@/features/people/components/NoCrew';
+import { IfCorrectable } from '@/features/rounds/components/IfCorrectable';
 import { useOpenPurse } from '@/store/openPurse';
 import { PaymentBatchForm } from '../components/PaymentBatchForm';
 import { PaymentCorrectionForm } from '../components/PaymentCorrectionForm';
@@ -16,7 +17,6 @@ export function PaymentsScreen(): ReactNode {
   const { original } = useCorrection('payment');
   const roundId = useLiveRoundId(params.roundId);
 
-  if (original) return <PaymentCorrectionForm original={original} />;
   if (people.length === 0) {
     return (
       <PurseScreen title={t('payments.title')}>
@@ -25,5 +25,13 @@ export function PaymentsScreen(): ReactNode {
     );
   }
   const payer = people.find(({ id }) => id === params.personId);
-  return <PaymentBatchForm {...{ payer, roundId }} />;
+  return (
+    <IfCorrectable kind="payment">
+      {original ? (
+        <PaymentCorrectionForm original={original} />
+      ) : (
+        <PaymentBatchForm {...{ payer, roundId }} />
+      )}
+    </IfCorrectable>
+  );
 }

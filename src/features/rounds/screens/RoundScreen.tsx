@@ -7,6 +7,7 @@ import { NoCrew } from '@/features/people/components/NoCrew';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { DuesPreview } from '../components/DuesPreview';
+import { IfCorrectable } from '../components/IfCorrectable';
 import { DIRECTIONS, useRoundForm } from '../hooks/useRoundForm';
 
 function RoundForm(): ReactNode {
@@ -59,7 +60,13 @@ function RoundForm(): ReactNode {
 
 export function RoundScreen(): ReactNode {
   const { t } = useTranslation();
-  if (useOpenPurse().snapshot.people.length > 0) return <RoundForm />;
+  if (useOpenPurse().snapshot.people.length > 0) {
+    return (
+      <IfCorrectable kind="round">
+        <RoundForm />
+      </IfCorrectable>
+    );
+  }
   return (
     <PurseScreen title={t('rounds.new')}>
       <NoCrew />
