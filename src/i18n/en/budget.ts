@@ -14,7 +14,7 @@ export const budget = {
     mooring: 'Nights not docked',
     meter: 'From the readings',
   },
-  fromVoyage: 'Blank gives {{quantity}}',
+  fromVoyage: 'Instead of {{quantity}}',
   problems: {
     needsQuantity: 'Enter how many, or clear the rate.',
     needsReading: 'Enter both readings, or clear the rate.',

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { FormChoice } from '@/components/form';
 import { TextField } from '@/components/ui';
 import type { RatedCategory } from '@/core/models/category';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { Cell, Pair, WorksheetRow, type RowProps } from './WorksheetRow';
+
+// On a narrower phone, the currency's code would crowd out the rate's digits.
+const ROOM_FOR_CODE = 360;
 
 interface Measure {
   unit: 'meal' | 'hour' | 'night' | 'day' | 'item';
@@ -60,6 +64,7 @@ export function RatedRow(row: RowProps<RatedCategory>): ReactNode {
   const quantity = sized === null ? '' : decimal(sized);
   const overridden = quantity !== '' && sheet.typed[`${category}Quantity`] !== '';
   const origin = sizedBy && t(`budget.sizedBy.${sizedBy}`);
+  const narrow = useWindowDimensions().width < ROOM_FOR_CODE;
   const isFuel = category === 'fuel';
 
   return (
@@ -77,7 +82,13 @@ export function RatedRow(row: RowProps<RatedCategory>): ReactNode {
             hint={overridden ? t('budget.fromVoyage', { quantity }) : origin}
           />
         )}
-        <Cell {...row} name={`${category}Rate`} label={t(`budget.rate.${unit}`)} money />
+        <Cell
+          {...row}
+          name={`${category}Rate`}
+          label={t(`budget.rate.${unit}`)}
+          money
+          {...(narrow && { prefix: undefined })}
+        />
       </Pair>
     </WorksheetRow>
   );

@@ -62,6 +62,7 @@ interface CellProps extends RowProps {
   money?: boolean;
   hint?: string;
   placeholder?: string;
+  prefix?: string;
   suffix?: string;
 }
 

@@ -6,6 +6,7 @@ import { IconTile, ListCard, type IconName } from '@/components/ui';
 import { sumBy } from '@/core/logic/arithmetic';
 import type { Household } from '@/core/logic/households';
 import type { Person } from '@/core/models/person';
+import { useIsWide } from '@/theme';
 import { useMethodChoices } from '../hooks/useChoices';
 import type { PaymentBatch } from '../hooks/usePaymentBatch';
 import { TickRow, UnderRow } from './TickRow';
@@ -18,6 +19,7 @@ export function PayerRow({ batch, person }: InBatch & { person: Person }): React
   const { t } = useTranslation();
   const { money } = useMoney();
   const methods = useMethodChoices();
+  const wide = useIsWide();
   const { control } = batch.form;
   const { name } = person;
   const place = batch.people.indexOf(person);
@@ -36,12 +38,13 @@ export function PayerRow({ batch, person }: InBatch & { person: Person }): React
         onChange={(on) => batch.tick([person], on)}
       />
       {ticked && (
-        <UnderRow>
+        <UnderRow inLine={wide}>
           <FormAmount
             control={control}
             name={`rows.${place}.amount`}
             label={t('payments.amountFrom', { name })}
             hideLabel
+            grow={wide}
             onChangeText={() => batch.addUpHouseholdsOf([person])}
           />
           <FormChoice
@@ -49,6 +52,7 @@ export function PayerRow({ batch, person }: InBatch & { person: Person }): React
             name={`rows.${place}.method`}
             label={t('payments.methodOf', { name })}
             hideLabel
+            grow={wide}
             choices={methods}
           />
         </UnderRow>

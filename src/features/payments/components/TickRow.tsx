@@ -37,8 +37,14 @@ export function TickRow({ title, detail, leading, ticked, onChange }: Props): Re
 }
 
 /** The fields that belong to the row above. */
-export function UnderRow({ children }: { children: ReactNode }): ReactNode {
-  return <Column style={styles.under}>{children}</Column>;
+export function UnderRow({
+  inLine,
+  children,
+}: {
+  inLine?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return <Column style={[styles.under, inLine && styles.inLine]}>{children}</Column>;
 }
 
 const styles = StyleSheet.create({
@@ -50,5 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm + space.xs,
   },
+  inLine: { flexDirection: 'row' },
   under: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -53,7 +53,7 @@ export function PersonRow({ figures }: { figures: PersonFigures }): ReactNode {
         />
       </Column>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         tone="muted"
         label={t('people.edit', { name })}
         onPress={() => router.navigate(paths.person(id))}
