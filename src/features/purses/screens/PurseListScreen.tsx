@@ -12,6 +12,7 @@ import {
   Screen,
 } from '@/components/ui';
 import { RestoreRow } from '@/features/backup/components/RestoreRow';
+import { HeldNotice } from '@/features/inbound/components/HeldNotice';
 import { problemText } from '@/i18n/translator';
 import { keeperPaths, SAMPLE_ID } from '@/navigation/paths';
 import { usePurses } from '@/store/keeperContext';
@@ -63,6 +64,7 @@ export function PurseListScreen(): ReactNode {
       title={t('purses.title')}
       floating={hasPurses && <FloatingAdd label={t('purses.new')} onPress={startNewPurse} />}
     >
+      <HeldNotice />
       <Purses />
       <ListCard>
         <ListRow
