@@ -23,7 +23,6 @@ const DEAD_ENDS: Partial<Record<Problem, Holdup>> = {
   forbidden: 'codeRefused',
   gone: 'codeRefused',
   tooLarge: 'tooLarge',
-  keysLost: 'keysLost',
 };
 
 async function push(
@@ -78,7 +77,8 @@ export async function attemptPush(
   }
 
   const { code } = pushed.problem;
-  const holdup = DEAD_ENDS[code] ?? (code === 'unreadable' ? code : 'waiting');
+  const isLocal = code === 'unreadable' || code === 'keysLost';
+  const holdup = DEAD_ENDS[code] ?? (isLocal ? code : 'waiting');
   store.setEntry('pending', copy.lookupId, { holdup });
   if (!DEAD_ENDS[code]) throw new TryAgainLater(pushed.problem);
 }

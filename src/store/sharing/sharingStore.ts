@@ -61,6 +61,16 @@ export function createSharingStore(settings: KeyValueStore, vault: Vault): Shari
     making: {},
   }));
   const { getState: get, setState: set } = store;
+  const setEntry: SharingStore['setEntry'] = (part, id, value) =>
+    set((state) => ({ [part]: { ...state[part], [id]: value } }));
+
+  /** Asks again for missing ones, since a secure store can be closed for a while. */
+  async function loadCodes(record: SharingRecord): Promise<void> {
+    for (const { lookupId } of record.shares) {
+      if (get().codes[lookupId]) continue;
+      setEntry('codes', lookupId, (await vault.credentials(lookupId))?.code);
+    }
+  }
 
   async function loadOnce(): Promise<void> {
     if (get().recordState === 'loaded' || get().recordState === 'damaged') return;
@@ -69,11 +79,8 @@ export function createSharingStore(settings: KeyValueStore, vault: Vault): Shari
       throw error;
     });
     const record = readRecord(stored);
-    const codes: SharingState['codes'] = {};
-    for (const { lookupId } of record?.shares ?? []) {
-      codes[lookupId] = (await vault.credentials(lookupId))?.code;
-    }
-    set({ codes, record: record ?? NOTHING_SHARED, recordState: record ? 'loaded' : 'damaged' });
+    if (record) await loadCodes(record);
+    set({ record: record ?? NOTHING_SHARED, recordState: record ? 'loaded' : 'damaged' });
   }
 
   const whenLoaded = (work?: () => Promise<void>): Promise<Result> =>
@@ -83,7 +90,8 @@ export function createSharingStore(settings: KeyValueStore, vault: Vault): Shari
 
   return {
     ...store,
-    load: () => whenLoaded(),
+    setEntry,
+    load: () => whenLoaded(() => loadCodes(get().record)),
     commit: (change) =>
       whenLoaded(async () => {
         const record = change(get().record);
@@ -96,6 +104,5 @@ export function createSharingStore(settings: KeyValueStore, vault: Vault): Shari
         return save(get().record);
       });
     },
-    setEntry: (part, id, value) => set((state) => ({ [part]: { ...state[part], [id]: value } })),
   };
 }
