@@ -1,5 +1,8 @@
-export const BUILDS = ['keeper'] as const;
+export const BUILDS = ['keeper', 'crew'] as const;
 export type Build = (typeof BUILDS)[number];
+
+/** The browser tests map this name to the port of the relay that they start. */
+export const TEST_RELAY_URL = 'http://relay.localhost';
 
 /** Settings for Expo's command line. With these it asks the internet for nothing. */
 export const expoEnv = (build: Build): Record<string, string> => ({
