@@ -1,1 +1,85 @@
-export const reader = {};
+export const reader = {
+  appName: 'Kittiwake Crew',
+  tabs: { index: 'You', summary: 'Summary', ledger: 'Ledger', receipts: 'Receipts' },
+  code: {
+    title: 'Enter a code',
+    welcome: 'Follow the boat’s purse',
+    promise: 'See your due, your balance and every receipt. No account needed.',
+    label: 'Share code',
+    hint: 'Your bookkeeper has it. You can also paste their link.',
+    open: 'Open purse',
+    unlocking: 'Unlocking… {{percent}}%',
+    fetching: 'Fetching the purse…',
+    privacy: 'Read-only, and encrypted with your crew’s code.',
+    problems: {
+      required: 'Enter the code from your bookkeeper.',
+      codeLength: 'A code has 8 letters and digits.',
+      codeCharacter: 'No code has “{{character}}” in it. Codes leave out 0, O, 1 and I.',
+      linkWithoutCode: 'This link has no code in it. Ask your bookkeeper for the code.',
+      notFound: 'Code not found. Check it, or ask your bookkeeper for the current one.',
+      unreachable: 'No connection. Opening a purse needs one the first time.',
+      noRelay: 'This copy of the app was built without a server to read from.',
+      cannotOpen: 'The shared purse is damaged. Ask your bookkeeper to push an update.',
+      newerFormat: 'This purse needs a newer Kittiwake Crew. Update the app and try again.',
+      notKept: 'The purse could not be stored on this device. Free some space and try again.',
+    },
+  },
+  replace: {
+    title: 'Switch to {{name}}?',
+    message: 'The app follows one purse at a time. Your copy of {{name}} will be removed.',
+    confirm: 'Switch purse',
+  },
+  name: {
+    title: 'Who are you?',
+    message:
+      'Pick your name in {{purse}} to see your own due and balance. You can change it later.',
+    current: 'You',
+    empty: {
+      title: 'No crew yet',
+      message: 'Your bookkeeper has not added anyone to {{purse}}.',
+    },
+    absent: 'Not on the list? Ask your bookkeeper to add you, then refresh.',
+  },
+  refresh: 'Refresh',
+  upToDate: 'Up to date',
+  age: {
+    now: 'Updated just now',
+    minutes_one: 'Updated {{count}} minute ago',
+    minutes_other: 'Updated {{count}} minutes ago',
+    hours_one: 'Updated {{count}} hour ago',
+    hours_other: 'Updated {{count}} hours ago',
+    days_one: 'Updated {{count}} day ago',
+    days_other: 'Updated {{count}} days ago',
+  },
+  stale: {
+    unreachable: 'No connection. This is your last copy.',
+    notFound: 'Code not found. This copy is no longer updated.',
+    noRelay: 'This copy of the app has no server to read from.',
+    older: 'The server has an older copy, so yours was kept.',
+    cannotOpen: 'The latest update is damaged, so your copy was kept.',
+    newerFormat: 'Update Kittiwake Crew to see the latest changes.',
+    notKept: 'The latest update could not be stored. Free some space.',
+  },
+  newCode: 'Enter new code',
+  menu: {
+    title: 'Menu',
+    name: 'Change name',
+    code: 'Enter another code',
+    leave: 'Leave this purse',
+  },
+  leave: {
+    title: 'Leave {{name}}?',
+    message:
+      'Its ledger and receipts are removed from this device. You need a code to see it again.',
+    confirm: 'Leave',
+    failed: 'Not everything could be removed from this device. Try again.',
+  },
+  receipts: {
+    skipped: 'Photo skipped: over the size limit',
+    empty: {
+      title: 'No receipts yet',
+      message: 'The photos that your bookkeeper adds to expenses appear here.',
+      action: 'Open the ledger',
+    },
+  },
+};

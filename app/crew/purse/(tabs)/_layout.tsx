@@ -1,0 +1,1 @@
+export { CrewTabs as default } from '@/features/reader/screens/CrewTabs';

@@ -1,0 +1,1 @@
+export { FollowedLayout as default } from '@/features/reader/screens/FollowedLayout';

@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import { ctx } from 'expo-router/_ctx';
+import type { ReactNode } from 'react';
+import { CrewProviders } from '@/features/reader/components/CrewProviders';
+import { createDeviceServices } from '@/infrastructure/deviceServices';
+
+const services = createDeviceServices();
+
+export function Root(): ReactNode {
+  return (
+    <CrewProviders services={services}>
+      <ExpoRoot context={ctx} />
+    </CrewProviders>
+  );
+}

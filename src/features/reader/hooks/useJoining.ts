@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useQuestion } from '@/components/ui';
+import type { Problem } from '@/core/result';
+import { readCode, showCode, type CodeProblem } from '@/core/sharing/code';
+import type { Copy } from '@/store/reader/copies';
+import { useReader } from '@/store/reader/readerContext';
+import type { JoinProblem } from '@/store/reader/readerStore';
+import { crewPaths } from '../crewPaths';
+
+interface Joining {
+  text: string;
+  type(text: string): void;
+  /** From 0 to 1 while the key is derived, and 1 while the purse is fetched. */
+  progress: number | null;
+  error: string | undefined;
+  join(input: string): Promise<void>;
+  dialog: ReactNode;
+}
+
+export function useJoining(): Joining {
+  const { t } = useTranslation();
+  const { ask, dialog } = useQuestion();
+  const followed = useReader((state) => state.copy?.snapshot.purse);
+  const lookUp = useReader((state) => state.lookUp);
+  const follow = useReader((state) => state.follow);
+  const [text, setText] = useState('');
+  const [progress, setProgress] = useState<number | null>(null);
+  const [problem, setProblem] = useState<Problem<CodeProblem | JoinProblem>>();
+
+  // Only the latest attempt counts, and none does once the screen is left.
+  const attempts = useRef({ latest: 0 });
+  useEffect(() => () => void (attempts.current.latest += 1), []);
+
+  async function mayFollow({ snapshot: { purse } }: Copy): Promise<boolean | null> {
+    if (!followed || followed.id === purse.id) return true;
+    return ask({
+      title: t('reader.replace.title', { name: purse.name }),
+      message: t('reader.replace.message', { name: followed.name }),
+      answers: [{ label: t('reader.replace.confirm'), value: true }],
+    });
+  }
+
+  async function join(input: string): Promise<void> {
+    const code = readCode(input);
+    setText(code.ok ? showCode(code.value) : input);
+    setProblem(code.ok ? undefined : code.problem);
+    if (!code.ok) return;
+
+    const attempt = ++attempts.current.latest;
+    const counts = (): boolean => attempt === attempts.current.latest;
+    setProgress(0);
+    const found = await lookUp(code.value, (fraction) => counts() && setProgress(fraction));
+    if (!counts()) return;
+    setProgress(null);
+    if (!found.ok) return setProblem(found.problem);
+    if (!(await mayFollow(found.value))) return;
+
+    const kept = await follow(found.value);
+    if (kept.ok) router.dismissTo(crewPaths.home);
+    else setProblem(kept.problem);
+  }
+
+  return {
+    text,
+    type(typed) {
+      setText(typed);
+      setProblem(undefined);
+    },
+    progress,
+    error: problem && t(`reader.code.problems.${problem.code}`, { replace: problem.values ?? {} }),
+    join,
+    dialog,
+  };
+}
