@@ -15,6 +15,8 @@ export default defineConfig({
     timezoneId: 'Europe/Zagreb',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
+    // Only the tests of opening offline wait for one to store the whole app.
+    serviceWorkers: 'block',
     launchOptions: chromiumLaunchOptions(),
   },
 });

@@ -1,0 +1,31 @@
+import type { Build } from '../expoEnv';
+
+const NEVER_SHIPPED = {
+  'a stand-in or a test': /^(dev|test|e2e|bench)\/|\/__(tests|mocks)__\//,
+  'a test library': /node_modules\/(jest|@jest|@testing-library|fast-check|node-sqlite3-wasm)\//,
+  'the relay': /^server\//,
+};
+
+const FORBIDDEN: Record<Build, Record<string, RegExp>> = {
+  keeper: {
+    ...NEVER_SHIPPED,
+    'the crew app': /^(app\/crew|src\/(features|store)\/reader)\//,
+  },
+  crew: {
+    ...NEVER_SHIPPED,
+    'a route of the bookkeeper': /^app\/keeper\//,
+    'editing code':
+      /^src\/(components\/form\/|core\/actions\/|store\/(keeperContext|purseStore))|\/react-hook-form\//,
+    'the database': /^src\/infrastructure\/database\/|\/expo-sqlite\//,
+    'a picker': /\/expo-(image-picker|image-manipulator|document-picker)\//,
+  },
+};
+
+/** One line for each thing that is wrong with a build's list of modules. */
+export function faultsOf(build: Build, modules: string[]): string[] {
+  const root = `src/builds/${build}.tsx`;
+  const intruders = Object.entries(FORBIDDEN[build]).flatMap(([what, pattern]) =>
+    modules.filter((path) => pattern.test(path)).map((path) => `holds ${what}: ${path}`),
+  );
+  return modules.includes(root) ? intruders : [`lacks ${root}`, ...intruders];
+}

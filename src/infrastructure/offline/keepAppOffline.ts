@@ -1,0 +1,2 @@
+/** An installed app already has all its files. */
+export function keepAppOffline(): void {}
