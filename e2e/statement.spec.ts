@@ -29,11 +29,13 @@ const snapshot = aSnapshot({
 
 async function openStatement(user, purse, person) {
   await openPurse(user, purse);
-  await user.page.goto(`/purse/${purse.purse.id}/statement/${person.id}`);
+  await user.tab('Crew');
+  await user.tap(new RegExp(`^${person.name}`));
 }
 
 test('a statement adds up as shown, and a stretch opens to its expenses', async ({ user }) => {
   await openStatement(user, snapshot, ana);
+  expect(user.taps).toBeLessThanOrEqual(2);
   const amounts = (sum) => user.byId(`sum-${sum}`).getByTestId(/^sum-(line|total)$/);
 
   await expect(user.byId('settled-now')).toHaveText('If we settled nowAna gets back€136.66');

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { CostPart, Movement, Statement } from '@/core/logic/personStatement';
 import { lastDayAboard } from '@/core/logic/roster';
+import { standingOf } from '@/core/logic/settling';
 import type { Entry } from '@/core/models/entry';
 import type { Purse } from '@/core/models/purse';
 import type { Formats } from '@/core/text/formats';
@@ -89,8 +90,7 @@ export function wordStatement(
   statement: Statement,
 ): StatementWords {
   const { person, cost, net, remaining, settlements } = statement;
-  const direction = remaining === 0 ? 'even' : remaining > 0 ? 'toPerson' : 'toPurse';
-  const outcome = t(`statement.outcome.${direction}`, { name: person.name });
+  const outcome = t(`statement.outcome.${standingOf(remaining)}`, { name: person.name });
   const now = { key: 'now', label: t('statement.settledNow'), detail: outcome, amount: remaining };
 
   const putIn = putInSum(t, statement);
