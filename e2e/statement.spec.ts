@@ -30,7 +30,7 @@ const snapshot = aSnapshot({
 async function openStatement(user, purse, person) {
   await openPurse(user, purse);
   await user.tab('Crew');
-  await user.tap(new RegExp(`^${person.name}`));
+  await user.tap(new RegExp(`^${person.name}.*share`, 'i'));
 }
 
 test('a statement adds up as shown, and a stretch opens to its expenses', async ({ user }) => {
