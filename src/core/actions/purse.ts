@@ -1,10 +1,12 @@
+import { figuresOf } from '@/core/logic/figures';
 import { parseWith } from '@/core/models/parse';
 import type { Person } from '@/core/models/person';
 import type { Day } from '@/core/models/primitives';
 import { purseSchema, type PurseDetails, type Voyage } from '@/core/models/purse';
 import type { Snapshot } from '@/core/models/snapshot';
-import { fail, succeed } from '@/core/result';
-import type { Action } from './action';
+import { fail } from '@/core/result';
+import { together, type Action } from './action';
+import { correctEntry } from './mistakes';
 import { noted } from './notes';
 
 export const isCurrencyLocked = ({ entries, budget }: Snapshot): boolean =>
@@ -23,8 +25,26 @@ function takeAlong(person: Person, from: Voyage, to: Voyage): Person {
   };
 }
 
-export function editPurse(details: PurseDetails): Action {
-  return noted((snapshot) => {
+/** Left behind by an earlier start, the opening round would fall on another day's crew. */
+function redateOpening(snapshot: Snapshot, date: Day, reason: string): Action[] {
+  return figuresOf(snapshot)
+    .rounds.map(({ round }) => round)
+    .filter(
+      (round) =>
+        round.reason === 'opening' && round.date <= snapshot.purse.startDate && round.date > date,
+    )
+    .map(
+      (round) => (next, stamp) =>
+        correctEntry({ entryId: round.id, reason }, { ...round, id: stamp.newId(), date })(
+          next,
+          stamp,
+        ),
+    );
+}
+
+/** `redatingReason` stands beside the opening round if that has to move with the first day. */
+export function editPurse(details: PurseDetails, redatingReason: string): Action {
+  return noted((snapshot, stamp) => {
     const parsed = parseWith(purseSchema, { ...snapshot.purse, ...details });
     if (!parsed.ok) return parsed;
     const purse = parsed.value;
@@ -32,6 +52,7 @@ export function editPurse(details: PurseDetails): Action {
       return fail('currencyLocked');
     }
     const people = snapshot.people.map((person) => takeAlong(person, snapshot.purse, purse));
-    return succeed({ ...snapshot, purse, people });
+    const redate = together(...redateOpening(snapshot, purse.startDate, redatingReason));
+    return redate({ ...snapshot, purse, people }, stamp);
   });
 }

@@ -1,8 +1,10 @@
+import { figuresOf } from '@/core/logic/figures';
 import {
   after,
   anExpense,
   aPayment,
   aPerson,
+  aRound,
   aSnapshot,
   aStrike,
   attempt,
@@ -59,6 +61,16 @@ test('moving the voyage takes along the dates that sat on its ends', () => {
     code: 'outsideVoyage',
     values: { name: 'Late' },
   });
+});
+
+test('an earlier start takes the opening round along, and what was paid on it still counts', () => {
+  const opening = aRound(500, { reason: 'opening', covers: 1000 });
+  const entries = [opening, aPayment(ana, 500, { roundId: opening.id })];
+  const snapshot = aSnapshot({ people: [ana, ben], entries });
+  const moved = after(snapshot, editPurse({ ...snapshot.purse, startDate: '2026-06-01' }, 'Moved'));
+  expect(figuresOf(moved).rounds).toMatchObject([
+    { round: { date: '2026-06-01', covers: 1000 }, owed: 500 },
+  ]);
 });
 
 test('the currency is locked once an amount exists', () => {

@@ -19,7 +19,9 @@ export function PurseSettingsScreen(): ReactNode {
     <PurseForm
       title={t('shell.menu.settings')}
       form={form}
-      onSave={(details, perform) => confirmAndPerform(editPurse(details), perform)}
+      onSave={(details, perform) =>
+        confirmAndPerform(editPurse(details, t('common.correction.reasons.date')), perform)
+      }
     >
       <PurseFields control={form.control} currencyLocked={isCurrencyLocked(snapshot)} />
       <DeletePurseButton
