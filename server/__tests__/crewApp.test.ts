@@ -2,6 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { standInRelay } from '../../dev/relay/standIn';
+import { readSettings } from '../src/settings';
 import { inProcess, outcome } from './support/client';
 
 const HASH = '0123456789abcdef0123456789abcdef';
@@ -92,6 +93,17 @@ test.each([
   expect([text, headers['content-encoding']]).toEqual([SCRIPT + ending, encoding]);
   expect(headers['content-type']).toContain('javascript');
   expect(headers.vary).toMatch(/accept-encoding/i);
+});
+
+test('the policy lets the page reach the crash collector, without naming its key', async () => {
+  const { crashCollectorUrl } = readSettings({
+    CRASH_COLLECTOR_URL: 'https://key@sentry.example/42',
+  });
+  const { app } = await standInRelay({ crewAppDir: path.join(folder, 'crew'), crashCollectorUrl });
+  const { headers } = await inProcess(app)('GET', '/', BROWSER);
+  expect(headers['content-security-policy'].split('; ')).toContain(
+    "connect-src 'self' https://sentry.example",
+  );
 });
 
 test('without a build it serves only the API', async () => {

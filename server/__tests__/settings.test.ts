@@ -25,6 +25,8 @@ test.each([
   ['GUESSES_PER_HOUR', '1.5'],
   ['LOG_LEVEL', 'loud'],
   ['TRUSTED_PROXIES', 'true'],
+  ['CRASH_COLLECTOR_URL', 'sentry.example'],
+  ['CRASH_COLLECTOR_URL', 'https://sentry.example;script-src'],
   ['DATABASE_URL', 'localhost'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must .+$`));

@@ -32,6 +32,14 @@ const schema = z.object({
     .string()
     .default('dist/web/crew')
     .transform((folder) => path.resolve(PROJECT_ROOT, folder)),
+  crashCollectorUrl: z
+    .url({
+      protocol: /^https?$/,
+      hostname: /^[\w.-]+$/,
+      error: 'must be a Sentry DSN or its origin',
+    })
+    .transform((address) => new URL(address).origin)
+    .optional(),
   maxLedgerBytes: count(2 * MB),
   maxReceiptBytes: count(2 * MB),
   maxReceiptTotalBytes: count(18 * MB),

@@ -60,7 +60,7 @@ export async function buildRelay(
     return reply.header('cache-control', 'no-store').send({ status: 'ok' });
   });
 
-  const hasCrewApp = await addCrewApp(app, settings.crewAppDir);
+  const hasCrewApp = await addCrewApp(app, settings);
   app.setNotFoundHandler((request, reply) =>
     hasCrewApp && opensScreen(request)
       ? reply.sendFile('index.html')

@@ -2,25 +2,26 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Settings } from '../settings';
 
-const CONTENT_SECURITY_POLICY = [
-  "default-src 'none'",
-  "script-src 'self'",
-  // react-native-web writes its styles into the page, and a printed statement carries its own.
-  "style-src 'self' 'unsafe-inline'",
-  // Receipts are decrypted in the page.
-  "img-src 'self' data: blob:",
-  "font-src 'self'",
-  "connect-src 'self'",
-  "worker-src 'self'",
-  "manifest-src 'self'",
-  "base-uri 'none'",
-  "form-action 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+const contentSecurityPolicy = ({ crashCollectorUrl = '' }: Settings): string =>
+  [
+    "default-src 'none'",
+    "script-src 'self'",
+    // react-native-web writes its styles into the page, and a printed statement carries its own.
+    "style-src 'self' 'unsafe-inline'",
+    // Receipts are decrypted in the page.
+    "img-src 'self' data: blob:",
+    "font-src 'self'",
+    `connect-src 'self' ${crashCollectorUrl}`.trim(),
+    "worker-src 'self'",
+    "manifest-src 'self'",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; ');
 
 const PAGE_HEADERS = Object.entries({
-  'content-security-policy': CONTENT_SECURITY_POLICY,
   'cross-origin-opener-policy': 'same-origin',
   'permissions-policy': 'camera=(), microphone=(), geolocation=()',
   'referrer-policy': 'no-referrer',
@@ -34,7 +35,8 @@ const cacheControlFor = (file: string): string =>
     : 'no-cache';
 
 /** Serves the crew app's web build if the folder holds one, and says whether it does. */
-export async function addCrewApp(app: FastifyInstance, folder: string): Promise<boolean> {
+export async function addCrewApp(app: FastifyInstance, settings: Settings): Promise<boolean> {
+  const folder = settings.crewAppDir;
   if (!existsSync(path.join(folder, 'index.html'))) {
     app.log.info(`Serving only the API, since ${folder} holds no crew app`);
     return false;
@@ -45,6 +47,7 @@ export async function addCrewApp(app: FastifyInstance, folder: string): Promise<
     cacheControl: false,
     setHeaders(response, file) {
       for (const [name, value] of PAGE_HEADERS) response.setHeader(name, value);
+      response.setHeader('content-security-policy', contentSecurityPolicy(settings));
       response.setHeader('cache-control', cacheControlFor(file));
       response.setHeader('vary', 'Accept-Encoding');
     },
