@@ -4,6 +4,13 @@ export const shell = {
   allPurses: 'All purses',
   addExpense: 'Add expense',
   cannotOpen: 'Cannot open this purse',
+  crash: {
+    screen: 'Problem',
+    title: 'This screen stopped working',
+    keeper: 'Everything that you saved is still on this device.',
+    crew: 'The purse itself is not affected.',
+    enterCode: 'Enter a share code',
+  },
   menu: {
     title: 'Purse menu',
     share: 'Share',
