@@ -46,12 +46,14 @@ async function migrate(sql: Sql): Promise<Result<Sql>> {
 /** Opens on first use, and tries again on the next use if that failed. */
 export function connectDatabase(open: () => Promise<Sql>): Database {
   const inTurn = pLimit(1);
+  let opened: Sql | undefined;
   let ready: Result<Sql> | undefined;
 
   async function prepare(): Promise<Result<Sql>> {
-    const sql = await open();
-    await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
-    return atomically(sql, migrate);
+    // On Android a second handle shares the first one's connection, and closes when that is collected.
+    opened ??= await open();
+    await opened.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    return atomically(opened, migrate);
   }
 
   return {

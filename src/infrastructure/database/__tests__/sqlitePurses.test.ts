@@ -83,3 +83,13 @@ test('a row that fails its schema is reported, not dropped', async () => {
     values: { place: 'people.2.share' },
   });
 });
+
+test('a first launch that fails is tried again on the same connection', async () => {
+  const sql = openNodeSql();
+  jest.spyOn(sql, 'execAsync').mockRejectedValueOnce(new Error('database or disk is full'));
+  const open = jest.fn(async () => sql);
+  const purses = createSqlitePurses(connectDatabase(open));
+  expect(problemOf(await purses.list())).toBe('storageFull');
+  expect(unwrap(await purses.list())).toEqual([]);
+  expect(open).toHaveBeenCalledTimes(1);
+});
