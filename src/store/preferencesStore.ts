@@ -1,16 +1,18 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/core/interfaces/storage';
+import { LANGUAGE_CODES } from '@/i18n/languages';
 
 const KEY = 'preferences';
 
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   /** Null follows the device. */
-  language: z.string().nullable().catch(null),
+  language: z.enum(LANGUAGE_CODES).nullable().catch(null),
   lastPurseId: z.string().nullable().catch(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
+export type Theme = Preferences['theme'];
 
 const DEFAULTS: Preferences = { theme: 'system', language: null, lastPurseId: null };
 

@@ -9,7 +9,10 @@ const DAY_STYLES = {
 export type DayStyle = keyof typeof DAY_STYLES;
 
 export interface Formats {
+  /** How numbers are written and read. */
   locale: string;
+  /** The locale of the words: dates, names, and a document's `lang`. */
+  textLocale: string;
   decimalMark: string;
   groupMark: string;
   /** `€1,659.84`, and `−€0.05` with a true minus sign. */
@@ -18,6 +21,8 @@ export interface Formats {
   plainAmount(minorUnits: number, currency: string): string;
   /** The ways that people write a currency beside an amount, in upper case. */
   currencySigns(currency: string): string[];
+  /** Null where the device has no name for it. */
+  currencyName(currency: string): string | null;
   /** A share or a quantity, ungrouped so that a field can read it back. */
   decimal(value: number): string;
   day(day: Day, style?: DayStyle): string;
@@ -53,6 +58,19 @@ function signsOf(locale: string, currency: string): string[] {
   return [currency, ...signs.map((sign) => sign.toUpperCase())];
 }
 
+/** Read out of an amount written in full, because Hermes has no Intl.DisplayNames. */
+function nameOf(locale: string, currency: string): string | null {
+  const one = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'name',
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  }).format(1);
+  const name = one.replace('1', '').trim();
+  return name === currency ? null : name.charAt(0).toUpperCase() + name.slice(1);
+}
+
 /** Making an Intl formatter is slow on phones, so each is made once. */
 export const formatsFor = cached((locale: string): Formats => {
   const marks = new Intl.NumberFormat(locale).format(1234567.5).match(/[.,]/g) ?? [];
@@ -67,6 +85,7 @@ export const formatsFor = cached((locale: string): Formats => {
 
   return {
     locale,
+    textLocale: locale,
     decimalMark,
     groupMark: marks.at(-2) ?? ' ',
     money: (minorUnits, currency) =>
@@ -78,6 +97,7 @@ export const formatsFor = cached((locale: string): Formats => {
       return (minorUnits / 10 ** digits).toFixed(digits).replace('.', decimalMark);
     },
     currencySigns: cached((currency: string) => signsOf(locale, currency)),
+    currencyName: cached((currency: string) => nameOf(locale, currency)),
     decimal: (value) => decimals.format(value),
     day,
     dayRange(from, to, style = 'short') {
@@ -94,3 +114,9 @@ export const formatsFor = cached((locale: string): Formats => {
       }),
   };
 });
+
+/** Numbers as one locale writes them, beside the words of another. */
+export function mixedFormats(numberLocale: string, textLocale: string): Formats {
+  const { currencyName, day, dayRange, instant } = formatsFor(textLocale);
+  return { ...formatsFor(numberLocale), textLocale, currencyName, day, dayRange, instant };
+}

@@ -12,7 +12,7 @@ import { inbound } from './inbound';
 import { ledger } from './ledger';
 import { payments } from './payments';
 import { people } from './people';
-import { problems } from './problems';
+import { flaws, problems } from './problems';
 import { purses } from './purses';
 import { reader } from './reader';
 import { receipts } from './receipts';
@@ -34,6 +34,7 @@ export const en = {
   entries,
   expense,
   exports,
+  flaws,
   forecast,
   home,
   inbound,

@@ -1,3 +1,4 @@
+import type { Flaw } from '@/core/models/parse';
 import type { ProblemCode } from '@/core/result';
 
 export const problems: Record<ProblemCode, string> = {
@@ -34,7 +35,7 @@ export const problems: Record<ProblemCode, string> = {
   notPaidByPerson: 'The purse paid that expense, so there is no person to pay back.',
   reimbursementTooLarge: 'That is more than is still unpaid of the expense.',
   moneyBackTooLarge: 'The money back on an expense cannot be more than the expense.',
-  invalidData: 'The data is not valid at “{{place}}”: {{detail}}.',
+  invalidData: 'The data is not valid at “{{place}}”: $t(flaws.{{flaw}}).',
   notABackup: 'This is not a Kittiwake backup, or it has been cut short.',
   versionMismatch: 'Version mismatch: this backup has a newer or unknown format. Update Kittiwake.',
   purseNotFound: 'This purse is not on this device.',
@@ -45,4 +46,11 @@ export const problems: Record<ProblemCode, string> = {
   databaseInUse: 'Kittiwake is open in another tab. Close that tab, then reload this one.',
   storageFull: 'The device is out of space. Free some and try again; nothing has changed.',
   storageFailed: 'The device’s storage failed. Try again; nothing has changed.',
+};
+
+export const flaws: Record<Flaw, string> = {
+  wrongType: 'the value is missing or of the wrong kind',
+  tooBig: 'the value is too large or too long',
+  tooSmall: 'the value is too small or empty',
+  notAllowed: 'the value is not allowed there, or is past a limit',
 };

@@ -2,19 +2,21 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Field, ListCard, ListRow, Sheet, Text, TextField } from '@/components/ui';
 import { CURRENCIES, type Currency } from '@/core/models/currency';
+import type { Formats } from '@/core/text/formats';
 import { foldText } from '@/core/text/words';
+import { useFormats } from '@/i18n/LocaleProvider';
 
 const CRUISING_GROUNDS = 'EUR USD GBP CHF AUD NZD CAD SEK NOK DKK TRY THB XCD XPF'.split(' ');
 const MOST_SHOWN = 30;
 
-function findCurrencies(query: string): Currency[] {
+function findCurrencies(query: string, { currencyName }: Formats): Currency[] {
   const wanted = foldText(query.trim());
   const usual = CRUISING_GROUNDS.flatMap((code) => CURRENCIES.get(code) ?? []);
   if (wanted === '') return usual;
   const exact = CURRENCIES.get(wanted.toUpperCase());
   return [...new Set([...(exact ? [exact] : []), ...usual, ...CURRENCIES.values()])]
     .filter(({ code, name, countries }) =>
-      foldText([code, name, ...countries].join()).includes(wanted),
+      foldText([code, currencyName(code), name, ...countries].join()).includes(wanted),
     )
     .slice(0, MOST_SHOWN);
 }
@@ -29,9 +31,8 @@ function CurrencyRow({
   selected?: boolean;
   'aria-label'?: string;
 }): ReactNode {
-  return (
-    <ListRow title={CURRENCIES.get(code)?.name ?? code} leading={<Badge label={code} />} {...row} />
-  );
+  const name = useFormats().currencyName(code) ?? CURRENCIES.get(code)?.name ?? code;
+  return <ListRow title={name} leading={<Badge label={code} />} {...row} />;
 }
 
 interface Props {
@@ -45,7 +46,7 @@ export function CurrencyField({ value, onChange, locked }: Props): ReactNode {
   // Null while the list is closed.
   const [query, setQuery] = useState<string | null>(null);
   const label = t('purses.currency.label');
-  const found = findCurrencies(query ?? '');
+  const found = findCurrencies(query ?? '', useFormats());
 
   return (
     <Field label={label} hint={t(locked ? 'problems.currencyLocked' : 'purses.currency.hint')}>

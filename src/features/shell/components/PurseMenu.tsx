@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, IconTile, ListCard, ListRow, Sheet } from '@/components/ui';
+import { PreferencesRow } from '@/features/settings/components/PreferencesLinks';
 import { useOpenPurse } from '@/store/openPurse';
 
 const ITEMS = [
@@ -34,6 +35,7 @@ export function PurseMenu(): ReactNode {
                 }}
               />
             ))}
+            <PreferencesRow closeMenu={() => setOpen(false)} />
           </ListCard>
         </Sheet>
       )}

@@ -1,0 +1,7 @@
+import { Appearance } from 'react-native';
+import type { Theme } from '@/store/preferencesStore';
+
+/** Makes what the system draws, such as pickers and the share sheet, match the app. */
+export function applyTheme(theme: Theme): void {
+  Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+}

@@ -1,0 +1,25 @@
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { LocaleProvider } from '@/i18n/LocaleProvider';
+import { useDevice, usePreferences } from '@/store/deviceContext';
+import { SchemeContext } from '@/theme';
+import { applyTheme } from '../applyTheme';
+
+/** Shows its children in the chosen language and theme. */
+export function WithPreferences({ children }: { children: ReactNode }): ReactNode {
+  const { locales } = useDevice();
+  const loaded = usePreferences((state) => state.loaded);
+  const language = usePreferences((state) => state.language);
+  const theme = usePreferences((state) => state.theme);
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => applyTheme(theme), [theme]);
+
+  if (!loaded) return null;
+  return (
+    <SchemeContext value={theme === 'system' ? deviceScheme : theme}>
+      <LocaleProvider chosen={language} deviceLocales={locales}>
+        {children}
+      </LocaleProvider>
+    </SchemeContext>
+  );
+}
