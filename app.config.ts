@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withPodfile, withSettingsGradle } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const PAGE = { light: '#f5f6fb', dark: '#16162a' };
@@ -75,6 +76,8 @@ interface Identity extends Abilities {
   description: string;
   iconGround: string;
   blockedPermissions: string[];
+  /** Native modules that only the other app uses. */
+  unlinked?: string[];
   /** iOS shows these when it asks for access. */
   photoAccess: { cameraPermission: string | false; photosPermission: string | false };
 }
@@ -99,9 +102,33 @@ const APPS: Record<string, Identity> = {
     description: 'Follow your crew’s shared purse: your due, your balance and every receipt.',
     iconGround: '#2bc493',
     blockedPermissions: [...UNUSED_PERMISSIONS, 'CAMERA', 'WRITE_EXTERNAL_STORAGE'],
+    unlinked: [
+      'expo-document-picker',
+      'expo-image-manipulator',
+      'expo-image-picker',
+      'expo-sqlite',
+    ],
     photoAccess: { cameraPermission: false, photosPermission: false },
   },
 };
+
+/** The App Store refuses an app that links camera code and gives no reason for using the camera. */
+function withoutModules(config: ExpoConfig, modules: string[]): ExpoConfig {
+  const list = JSON.stringify(modules);
+  const forIos = withPodfile(config, (mod) => {
+    const file = mod.modResults;
+    file.contents = file.contents.replace(/use_expo_modules!$/m, `$&(exclude: ${list})`);
+    return mod;
+  });
+  return withSettingsGradle(forIos, (mod) => {
+    const file = mod.modResults;
+    file.contents = file.contents.replace(
+      'expoAutolinking.useExpoModules()',
+      `expoAutolinking.exclude = ${list}\n$&`,
+    );
+    return mod;
+  });
+}
 
 export function configFor(build: string): ExpoConfig {
   const app = APPS[build];
@@ -109,7 +136,7 @@ export function configFor(build: string): ExpoConfig {
   const picture = (name: string): string => `./assets/${build}/${name}.png`;
   const id = `app.kittiwake.${build}`;
 
-  return {
+  const config: ExpoConfig = {
     name: app.name,
     slug: app.slug,
     scheme: app.slug,
@@ -155,6 +182,7 @@ export function configFor(build: string): ExpoConfig {
       ],
     ],
   };
+  return app.unlinked ? withoutModules(config, app.unlinked) : config;
 }
 
 export default (): ExpoConfig => configFor(process.env.EXPO_PUBLIC_APP || 'keeper');

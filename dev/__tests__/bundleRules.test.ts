@@ -1,0 +1,20 @@
+import { faultsOf } from '../build/bundleRules';
+
+test.each([
+  ['keeper', 'dev/relay/memoryStorage.ts'],
+  ['keeper', 'src/core/__tests__/figures.test.ts'],
+  ['keeper', 'app/crew/code.tsx'],
+  ['crew', 'test/standIns.ts'],
+  ['crew', 'app/keeper/new-purse.tsx'],
+  ['crew', 'src/components/form/PurseForm.tsx'],
+  ['crew', 'src/core/actions/entries.ts'],
+  ['crew', 'node_modules/expo-sqlite/build/index.js'],
+  ['crew', 'node_modules/expo-image-picker/src/ImagePicker.ts'],
+])('the %s bundle may not hold %s', (build, path) => {
+  const modules = [`src/builds/${build}.tsx`, 'src/core/logic/figures.ts', path];
+  expect(faultsOf(build, modules)).toEqual([expect.stringContaining(path)]);
+});
+
+test('an empty list of modules does not pass', () => {
+  expect(faultsOf('crew', [])).toEqual(['lacks src/builds/crew.tsx']);
+});
