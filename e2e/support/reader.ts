@@ -41,7 +41,7 @@ export const test = base.extend({
 });
 
 export async function enterCode(crew, code) {
-  await crew.type('Share code', code);
+  await crew.type('Crew code', code);
   await crew.tap('Open purse');
 }
 

@@ -4,9 +4,9 @@ export const reader = {
   code: {
     title: 'Enter a code',
     welcome: 'Follow the boat’s purse',
-    promise: 'See your due, your balance and every receipt. No account needed.',
-    label: 'Share code',
-    hint: 'Your bookkeeper has it. You can also paste their link.',
+    promise: 'See your due, your balance and the receipts, without an account.',
+    label: 'Crew code',
+    hint: 'Eight characters from your bookkeeper. You can also paste their link.',
     open: 'Open purse',
     unlocking: 'Unlocking… {{percent}}%',
     fetching: 'Fetching the purse…',
@@ -32,7 +32,7 @@ export const reader = {
   name: {
     title: 'Who are you?',
     message:
-      'Pick your name in {{purse}} to see your own due and balance. You can change it later.',
+      'This is the crew of “{{purse}}”. Pick your name to see your own due and balance. You can change it later.',
     current: 'You',
     empty: {
       title: 'No crew yet',
@@ -43,13 +43,13 @@ export const reader = {
   refresh: 'Refresh',
   upToDate: 'Up to date',
   age: {
-    now: 'Updated just now',
-    minutes_one: 'Updated {{count}} minute ago',
-    minutes_other: 'Updated {{count}} minutes ago',
-    hours_one: 'Updated {{count}} hour ago',
-    hours_other: 'Updated {{count}} hours ago',
-    days_one: 'Updated {{count}} day ago',
-    days_other: 'Updated {{count}} days ago',
+    now: 'Last updated just now',
+    minutes_one: 'Last updated {{count}} minute ago',
+    minutes_other: 'Last updated {{count}} minutes ago',
+    hours_one: 'Last updated {{count}} hour ago',
+    hours_other: 'Last updated {{count}} hours ago',
+    days_one: 'Last updated {{count}} day ago',
+    days_other: 'Last updated {{count}} days ago',
   },
   stale: {
     unreachable: 'No connection. This is your last copy.',
@@ -75,7 +75,7 @@ export const reader = {
     failed: 'Not everything could be removed from this device. Try again.',
   },
   receipts: {
-    skipped: 'Photo skipped: over the size limit',
+    skipped: 'Photo skipped',
     empty: {
       title: 'No receipts yet',
       message: 'The photos that your bookkeeper adds to expenses appear here.',

@@ -126,7 +126,7 @@ export function createReaderStore(
         const stored = await storage.readReceipt(keys, id).catch(ignore);
         const kept = stored && openReceipt(keys, id, stored);
         if (kept?.ok) return kept.value;
-        if (copy.skippedReceiptIds.includes(id)) return null;
+        if (get().gone || copy.skippedReceiptIds.includes(id)) return null;
 
         const answer = await relay?.getReceipt(keys.lookupId, id);
         if (!answer?.ok) throw new Error('The relay did not hand over the receipt');

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { Button, Column, Icon, Meter, Row, Screen, Text, TextField } from '@/components/ui';
@@ -8,6 +8,21 @@ import { useReader } from '@/store/reader/readerContext';
 import { size, space } from '@/theme';
 import { crewPaths } from '../crewPaths';
 import { useJoining } from '../hooks/useJoining';
+
+function Welcome(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column align="center" style={styles.welcome}>
+      <Image source={require('../../../../assets/crew/mark.png')} style={styles.mark} aria-hidden />
+      <Text variant="heading" align="center" role="heading" aria-level={2}>
+        {t('reader.code.welcome')}
+      </Text>
+      <Text tone="muted" align="center">
+        {t('reader.code.promise')}
+      </Text>
+    </Column>
+  );
+}
 
 function Progress({ fraction }: { fraction: number }): ReactNode {
   const { t } = useTranslation();
@@ -29,9 +44,10 @@ export function CodeScreen(): ReactNode {
   const loaded = useReader((state) => state.loaded);
   const following = useReader((state) => !!state.copy);
   const { text, type, progress, error, join, dialog } = useJoining();
+  const [typing, setTyping] = useState(false);
 
   const followLink = useEffectEvent((code: string) => {
-    router.setParams({ '#': undefined });
+    router.setParams({ '#': '' });
     void join(code);
   });
   useEffect(() => {
@@ -51,27 +67,17 @@ export function CodeScreen(): ReactNode {
         )
       }
     >
-      <Column align="center" style={styles.welcome}>
-        <Image
-          source={require('../../../../assets/crew/mark.png')}
-          style={styles.mark}
-          aria-hidden
-        />
-        <Text variant="heading" align="center" role="heading" aria-level={2}>
-          {t('reader.code.welcome')}
-        </Text>
-        <Text tone="muted" align="center">
-          {t('reader.code.promise')}
-        </Text>
-      </Column>
+      {/* With the keyboard open, the welcome would push the field out of view. */}
+      {!typing && <Welcome />}
       <TextField
         label={t('reader.code.label')}
         hint={t('reader.code.hint')}
-        placeholder="XXXX-XXXX"
+        icon="key-outline"
         large
         value={text}
         error={error}
         readOnly={progress !== null}
+        onFocus={() => setTyping(true)}
         onChangeText={type}
         onSubmitEditing={submit}
         autoCapitalize="characters"

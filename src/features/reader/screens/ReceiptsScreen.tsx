@@ -49,7 +49,6 @@ function ReceiptRow({ id, expense, skipped }: Line): ReactNode {
             {amount}
           </Text>
         }
-        chevron
         onPress={() => router.navigate(paths.receipt(id))}
       />
     </ListCard>
