@@ -1,7 +1,7 @@
 export const home = {
   inThePurse: 'In the purse',
   dayOf: 'Day {{day}} of {{days}}',
-  spendable: '{{amount}} spendable after credited purchases',
+  spendable: '{{amount}} spendable after credits',
   collect: 'Collect payments',
   belowZero: {
     cash: {
@@ -30,7 +30,8 @@ export const home = {
     title: 'Spending',
     total: 'Spent so far',
     left: '{{left}} left of {{budget}}',
-    over: '{{over}} over the budget of {{budget}}',
+    untouched: '{{budget}} budgeted',
+    over: '{{over}} over its {{budget}}',
     unbudgeted: 'Not in the budget',
     bar: '{{category}}: {{spent}} spent of {{budget}} budgeted',
     barWithoutBudget: '{{category}}: {{spent}} spent',

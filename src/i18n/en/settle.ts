@@ -1,1 +1,107 @@
-export const settle = {};
+export const settle = {
+  title: 'Settle',
+  markPaid: 'Mark paid',
+  markPaidFor: 'Mark paid: {{name}}',
+  groups: { debtors: 'To pay in', creditors: 'To pay out', square: 'Square' },
+  underWay: 'If we settled now, with the voyage not over. These are not round dues.',
+  waiting: 'Some refunds wait until the money above has come in.',
+  line: {
+    basis: 'Put in {{putIn}} of {{cost}}',
+    fromCash: 'From cash',
+    fromElectronic: 'Electronic',
+    fromBoth: '{{cash}} from cash, {{electronic}} electronic',
+    unfunded: 'Cannot be funded yet',
+    paid: {
+      toPurse: 'Paid {{settled}}, now owes {{amount}}',
+      toPerson: 'Paid {{settled}}, now gets back {{amount}}',
+      even: 'Paid {{settled}}',
+    },
+    received: {
+      toPurse: 'Got back {{settled}}, now owes {{amount}}',
+      toPerson: 'Got back {{settled}}, still gets {{amount}}',
+      even: 'Got back {{settled}}',
+    },
+    settled: 'Settled',
+  },
+  household: {
+    title: 'Households',
+    toPurse: 'together pay the purse',
+    toPerson: 'together get back',
+    even: 'together are square',
+  },
+  sum: {
+    title: 'How it adds up',
+    balance: 'In the purse',
+    comingIn: 'Still to come in',
+    goingOut: 'Still to go out',
+  },
+  allSettled: {
+    title: 'Everyone is settled',
+    message: 'Nobody owes the purse, and the purse owes nobody.',
+    action: 'Export the statement',
+  },
+  noCrew: {
+    title: 'Nobody to settle with',
+    message: 'Add the crew, and each person gets one line here.',
+    action: 'Add the crew',
+  },
+  untouched: {
+    title: 'Nothing to settle yet',
+    message: 'Once money comes in or goes out, each person gets one line here.',
+    action: 'Collect payments',
+  },
+  count: {
+    again: 'Count again',
+    short: {
+      title: 'The cash was {{amount}} short on {{day}}',
+      message: 'These lines still count on that money. As an expense, the crew shares the loss.',
+      action: 'Record the shortfall',
+      question: 'Record {{amount}} as an expense?',
+      consequence:
+        'It goes into the ledger on {{day}}, paid from cash, and is shared by those aboard that day.',
+      confirm: 'Record expense',
+      description: 'Cash shortfall',
+    },
+    over: {
+      title: 'The cash was {{amount}} over on {{day}}',
+      message: 'A cash payment, or money back on an expense, may be missing from the ledger.',
+      payment: 'Add the payment',
+      moneyBack: 'Add money back',
+      whichExpense: 'Money back on which expense?',
+      older: 'Find an older one in the ledger',
+    },
+  },
+  form: {
+    cashPart: 'In cash',
+    electronicPart: 'Electronic',
+    allCash: 'All cash',
+    allElectronic: 'All electronic',
+    person: 'Who',
+    direction: 'Which way',
+    directions: { toPurse: 'Paid the purse', toPerson: 'Got back' },
+    needsAmount: 'Enter an amount in cash, electronic or both.',
+    cancelsOut: 'Their lines cancel out, so no money changes hands.',
+    offset: 'Their lines are set against each other, so only the difference changes hands.',
+    after: {
+      toPurse: 'Still owes afterwards',
+      toPerson: 'Still gets back afterwards',
+      even: 'Settles in full',
+    },
+    save: 'Save as paid',
+    saved: 'Marked paid',
+    unfunded: 'The purse cannot cover every refund until others pay in. You can pay a part now.',
+    early: {
+      title: 'Settling early',
+      toCome:
+        'Budgeted fuel and tip of {{total}} are still to come. About {{part}} of that falls to {{name}}, and the line reopens when it is recorded.',
+      stillAboard:
+        '{{name}} is listed as aboard until {{day}}, and shares costs until then. Set a leave date if that has changed.',
+      setLeaveDate: 'Set a leave date',
+    },
+    nothing: {
+      title: 'Nothing to mark paid',
+      message: 'There is no open line at this address.',
+      action: 'Go to Settle',
+    },
+  },
+};

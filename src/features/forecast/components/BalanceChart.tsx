@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polygon, Polyline, Rect } from 'react-native-svg';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { useMoney } from '@/components/purse';
 import { Column, Row, Text } from '@/components/ui';
 import type { Forecast } from '@/core/logic/forecast';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useFigures, useOpenPurse } from '@/store/openPurse';
-import { usePalette } from '@/theme';
+import { space, usePalette } from '@/theme';
 
 const HEIGHT = 120;
 const INSET = 7;
@@ -41,11 +41,16 @@ function Plot({ forecast, width }: { forecast: Forecast; width: number }): React
     />
   );
 
+  function shortfall(): string {
+    const [before = 0, after = 0] = amounts.slice(low - 1);
+    const crossing = low - 1 + (before > 0 ? before / (before - after) : 0);
+    const below = points.slice(before > 0 ? low : low - 1).join(' ');
+    return `${x(crossing)},${y(0)} ${below} ${x(amounts.length - 1)},${y(0)}`;
+  }
+
   return (
     <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
-      {bottom < 0 && (
-        <Rect y={y(0)} width={width} height={HEIGHT - y(0)} fill={palette.dangerSoft} />
-      )}
+      {low >= 0 && <Polygon points={shortfall()} fill={palette.danger} fillOpacity={0.16} />}
       <Polygon points={`${x(0)},${y(0)} ${past} ${x(now)},${y(0)}`} fill={palette.accentSoft} />
       <Line x2={width} y1={y(0)} y2={y(0)} stroke={palette.outline} />
       <Polyline points={past} fill="none" stroke={palette.accent} {...STROKE} />
@@ -96,8 +101,11 @@ export function BalanceChart({ forecast }: { forecast: Forecast }): ReactNode {
   });
 
   return (
-    <Column gap="xs" accessible role="img" aria-label={summary}>
-      <Row wrap style={styles.keys}>
+    <Column gap="xs" accessible role="img" aria-label={summary} style={styles.chart}>
+      <Row wrap>
+        <Text variant="tab" tone="muted" style={styles.scale}>
+          {money(Math.max(0, ...forecast.history.map(({ amount }) => amount)))}
+        </Text>
         <Key label={t('forecast.chart.balance')} />
         <Key label={t('forecast.chart.expected')} dashed />
       </Row>
@@ -117,5 +125,6 @@ export function BalanceChart({ forecast }: { forecast: Forecast }): ReactNode {
 
 const styles = StyleSheet.create({
   plot: { height: HEIGHT },
-  keys: { justifyContent: 'flex-end' },
+  scale: { flexGrow: 1 },
+  chart: { marginTop: space.sm },
 });

@@ -1,11 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Money, useMoney } from '@/components/purse';
 import { Button, Card, Column, FigureRow, Icon, Row, Rule, Section, Text } from '@/components/ui';
 import { forecastOf, type Forecast } from '@/core/logic/forecast';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useToday } from '@/store/deviceContext';
 import { useOpenPurse } from '@/store/openPurse';
+import { space } from '@/theme';
 import { BalanceChart } from './BalanceChart';
 import { DayByDay } from './DayByDay';
 
@@ -68,13 +70,14 @@ export function ForecastCard({ onTopUp }: { onTopUp?: (perShare: number) => void
         <FigureRow label={t('forecast.stillToSpend')}>
           <Money testID="still-to-spend" amount={forecast.stillToSpend} />
         </FigureRow>
-        <Row wrap spread>
+        <Row wrap gap="xs" style={styles.actions}>
           {onTopUp && topUpPerShare !== null && (
             <Button
               kind="secondary"
               compact
               label={t('forecast.issueTopUp', { amount: money(topUpPerShare) })}
               onPress={() => onTopUp(topUpPerShare)}
+              style={styles.action}
             />
           )}
           <Button
@@ -82,6 +85,7 @@ export function ForecastCard({ onTopUp }: { onTopUp?: (perShare: number) => void
             compact
             label={t('forecast.details.open')}
             onPress={() => setDetailed(true)}
+            style={styles.action}
           />
         </Row>
       </Card>
@@ -89,3 +93,5 @@ export function ForecastCard({ onTopUp }: { onTopUp?: (perShare: number) => void
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: space.xs }, action: { flexGrow: 1 } });

@@ -19,7 +19,10 @@ function BudgetBar({ label, spent, budgeted }: BarProps): ReactNode {
   const over = spent > budgeted;
   const standing = over
     ? t('home.spending.over', { over: money(spent - budgeted), budget })
-    : t('home.spending.left', { left: money(budgeted - spent), budget });
+    : t(spent > 0 ? 'home.spending.left' : 'home.spending.untouched', {
+        left: money(budgeted - spent),
+        budget,
+      });
   return (
     <>
       <Meter

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PurseTab } from '@/components/purse';
 import { Column, SideBySide } from '@/components/ui';
+import { BackupReminder } from '@/features/backup/components/BackupReminder';
 import { ForecastCard } from '@/features/forecast/components/ForecastCard';
 import { useOpenPurse } from '@/store/openPurse';
 import { BalanceCard } from '../components/BalanceCard';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
           <CategoryBars />
         </Column>
       </SideBySide>
+      <BackupReminder />
     </PurseTab>
   );
 }
