@@ -97,7 +97,7 @@ export function statementPage(
   ]);
   const name = fileName(purse.name, 'pdf', statement.person.name);
   const page = renderPage({
-    locale: formats.locale,
+    locale: formats.textLocale,
     name: name.replace(/\.pdf$/, ''),
     kind: t('statement.pdf.kind'),
     title: statement.person.name,

@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { RestoreRow } from '@/features/backup/components/RestoreRow';
 import { HeldNotice } from '@/features/inbound/components/HeldNotice';
+import { PreferencesButton } from '@/features/settings/components/PreferencesLinks';
 import { problemText } from '@/i18n/translator';
 import { keeperPaths, SAMPLE_ID } from '@/navigation/paths';
 import { usePurses } from '@/store/keeperContext';
@@ -62,6 +63,7 @@ export function PurseListScreen(): ReactNode {
   return (
     <Screen
       title={t('purses.title')}
+      actions={<PreferencesButton />}
       floating={hasPurses && <FloatingAdd label={t('purses.new')} onPress={startNewPurse} />}
     >
       <HeldNotice />
