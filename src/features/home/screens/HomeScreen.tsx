@@ -4,6 +4,8 @@ import { PurseTab } from '@/components/purse';
 import { Column, SideBySide } from '@/components/ui';
 import { BackupReminder } from '@/features/backup/components/BackupReminder';
 import { ForecastCard } from '@/features/forecast/components/ForecastCard';
+import { HeldNotice } from '@/features/inbound/components/HeldNotice';
+import { CrewUpdateCard } from '@/features/sharing/components/CrewUpdateCard';
 import { useOpenPurse } from '@/store/openPurse';
 import { BalanceCard } from '../components/BalanceCard';
 import { CategoryBars } from '../components/CategoryBars';
@@ -13,7 +15,7 @@ import { Shortcuts } from '../components/Shortcuts';
 import { WhoOwes } from '../components/WhoOwes';
 
 export function HomeScreen(): ReactNode {
-  const { snapshot, paths } = useOpenPurse();
+  const { snapshot, paths, viewer } = useOpenPurse();
   return (
     <PurseTab title={snapshot.purse.name} addsExpenses wide>
       <SideBySide>
@@ -22,7 +24,9 @@ export function HomeScreen(): ReactNode {
           {snapshot.people.length > 0 && <Shortcuts />}
           <PocketWarnings />
           <PendingInbound />
+          {viewer === 'keeper' && <HeldNotice />}
           <WhoOwes onPick={(personId) => router.navigate(paths.payments({ personId }))} />
+          {snapshot.people.length > 0 && <CrewUpdateCard />}
         </Column>
         <Column gap="lg">
           <NextSteps />
