@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { withPodfile, withSettingsGradle } from 'expo/config-plugins';
 import { version } from './package.json';
+import permissionTexts from './src/i18n/permissionTexts.json';
 
 const PAGE = { light: '#f5f6fb', dark: '#16162a' };
 
@@ -78,6 +79,7 @@ interface Identity extends Abilities {
   blockedPermissions: string[];
   /** Native modules that only the other app uses. */
   unlinked?: string[];
+  locales?: ExpoConfig['locales'];
   /** iOS shows these when it asks for access. */
   photoAccess: { cameraPermission: string | false; photosPermission: string | false };
 }
@@ -91,6 +93,7 @@ const APPS: Record<string, Identity> = {
     iconGround: '#1a2546',
     // Up to Android 9 the camera also needs WRITE_EXTERNAL_STORAGE.
     blockedPermissions: UNUSED_PERMISSIONS,
+    locales: permissionTexts,
     photoAccess: {
       cameraPermission: 'Kittiwake uses the camera to photograph the receipt for an expense.',
       photosPermission: 'Kittiwake attaches the receipt photo that you choose to an expense.',
@@ -142,6 +145,7 @@ export function configFor(build: string): ExpoConfig {
     scheme: app.slug,
     description: app.description,
     version,
+    locales: app.locales,
     icon: picture('icon'),
     backgroundColor: PAGE.dark,
     orientation: 'default',
@@ -170,6 +174,7 @@ export function configFor(build: string): ExpoConfig {
       // Unless it is listed, Expo applies this one with the camera and the microphone on.
       ['expo-image-picker', { ...app.photoAccess, microphonePermission: false }],
       ...(app.plugins ?? []),
+      ['expo-localization', { supportedLocales: ['en', ...Object.keys(permissionTexts)] }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',

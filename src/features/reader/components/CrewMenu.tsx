@@ -11,6 +11,7 @@ import {
   Sheet,
   Text,
 } from '@/components/ui';
+import { PreferencesRow } from '@/features/settings/components/PreferencesLinks';
 import { useOpenPurse } from '@/store/openPurse';
 import { useOwnPersonId, useReader } from '@/store/reader/readerContext';
 import { codePath, NAME_PATH } from '../crewPaths';
@@ -62,6 +63,7 @@ function MenuSheet({ onClose }: { onClose(): void }): ReactNode {
           chevron
           onPress={goTo(codePath())}
         />
+        <PreferencesRow closeMenu={onClose} />
         <ListRow
           title={t('reader.menu.leave')}
           leading={<IconTile name="exit-outline" tone="danger" />}

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { Button, Column, Icon, Meter, Row, Screen, Text, TextField } from '@/components/ui';
+import { PreferencesButton } from '@/features/settings/components/PreferencesLinks';
 import { goBack } from '@/navigation/goBack';
 import { useReader } from '@/store/reader/readerContext';
 import { size, space } from '@/theme';
@@ -59,6 +60,7 @@ export function CodeScreen(): ReactNode {
     <Screen
       title={t(following ? 'reader.code.title' : 'reader.appName')}
       onBack={following ? () => goBack(crewPaths.home) : undefined}
+      actions={<PreferencesButton />}
       footer={
         progress === null ? (
           <Button label={t('reader.code.open')} onPress={submit} />
