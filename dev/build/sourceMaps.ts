@@ -4,7 +4,8 @@ import { filesIn } from './filesIn';
 
 const MAP = /\.map$/;
 
-const mapsFolderOf = (exported: string): string => join('dist/maps', relative('dist', exported));
+export const mapsFolderOf = (exported: string): string =>
+  join('dist/maps', relative('dist', exported));
 
 /** Moves an export's source maps to dist/maps, so that they are not shipped with it. */
 export function setSourceMapsAside(exported: string): void {
