@@ -15,12 +15,13 @@ import { Money, useMoney } from '@/components/purse';
 import { Card, FigureRow, Text } from '@/components/ui';
 import { expectedCash } from '@/core/logic/cashCounts';
 import type { Day } from '@/core/models/primitives';
+import { IfCorrectable } from '@/features/ledger/components/IfCorrectable';
 import { useNewId, useToday } from '@/store/deviceContext';
 import { useOpenPurse } from '@/store/openPurse';
 import { CountResult, resultOf } from '../components/CountResult';
 import { PastCounts } from '../components/PastCounts';
 
-export function CountCashScreen(): ReactNode {
+function CountCashForm(): ReactNode {
   const { t } = useTranslation();
   const { currency, money, typed } = useMoney();
   const { snapshot } = useOpenPurse();
@@ -85,5 +86,13 @@ export function CountCashScreen(): ReactNode {
       <FormDate control={control} name="date" label={t('common.date')} />
       {original ? <FormReason control={control} name="reason" /> : <PastCounts />}
     </PurseForm>
+  );
+}
+
+export function CountCashScreen(): ReactNode {
+  return (
+    <IfCorrectable kind="cashCount">
+      <CountCashForm />
+    </IfCorrectable>
   );
 }

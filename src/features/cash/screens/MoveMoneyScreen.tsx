@@ -15,12 +15,13 @@ import {
 import { Money, MONEY_ICONS, useMoney } from '@/components/purse';
 import { Card, FigureRow } from '@/components/ui';
 import { POCKETS } from '@/core/logic/effects';
+import { IfCorrectable } from '@/features/ledger/components/IfCorrectable';
 import { useNewId, useToday } from '@/store/deviceContext';
 import { useFigures } from '@/store/openPurse';
 import { OverdrawnWarning } from '../components/OverdrawnWarning';
 import { pocketsWithout } from '../pockets';
 
-export function MoveMoneyScreen(): ReactNode {
+function MoveMoneyForm(): ReactNode {
   const { t } = useTranslation();
   const { currency, typed } = useMoney();
   const figures = useFigures();
@@ -81,5 +82,13 @@ export function MoveMoneyScreen(): ReactNode {
         ))}
       </Card>
     </PurseForm>
+  );
+}
+
+export function MoveMoneyScreen(): ReactNode {
+  return (
+    <IfCorrectable kind="transfer">
+      <MoveMoneyForm />
+    </IfCorrectable>
   );
 }

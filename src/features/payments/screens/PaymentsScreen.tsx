@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCorrection } from '@/components/form';
 import { PurseScreen } from '@/components/purse';
 import { NoCrew } from '@/features/people/components/NoCrew';
-import { IfCorrectable } from '@/features/rounds/components/IfCorrectable';
+import { IfCorrectable } from '@/features/ledger/components/IfCorrectable';
 import { useOpenPurse } from '@/store/openPurse';
 import { PaymentBatchForm } from '../components/PaymentBatchForm';
 import { PaymentCorrectionForm } from '../components/PaymentCorrectionForm';

@@ -7,7 +7,7 @@ import { NoCrew } from '@/features/people/components/NoCrew';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { DuesPreview } from '../components/DuesPreview';
-import { IfCorrectable } from '../components/IfCorrectable';
+import { IfCorrectable } from '@/features/ledger/components/IfCorrectable';
 import { DIRECTIONS, useRoundForm } from '../hooks/useRoundForm';
 
 function RoundForm(): ReactNode {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { findEntryOf, strikesOf } from '@/core/logic/ledger';
 import type { EntryKind } from '@/core/models/entry';
-import { NoSuchEntry } from '@/features/ledger/components/NoSuchEntry';
+import { NoSuchEntry } from './NoSuchEntry';
 import { useOpenPurse } from '@/store/openPurse';
 
 interface Props {
