@@ -10,12 +10,14 @@ export const expense = {
     cash: 'Purse cash',
     electronic: 'Purse electronic',
     person: 'A person',
-    who: 'Who paid?',
+    who: 'Who paid, and how do they get it back?',
   },
   makeGood: {
     label: 'How {{name}} gets it back',
     credit: 'Credit on next round',
     cash: 'Reimburse in cash',
+    short: { credit: 'Credit', cash: 'Cash' },
+    named: { credit: 'Credit for {{name}}', cash: 'Cash for {{name}}' },
   },
   spread: {
     label: 'Spread over the voyage',

@@ -3,18 +3,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   FormAmount,
-  FormChoice,
   FormDate,
   FormReason,
   FormSwitch,
   FormText,
   PurseForm,
 } from '@/components/form';
-import { CATEGORY_ICONS, WhoIsAboard } from '@/components/purse';
+import { WhoIsAboard } from '@/components/purse';
 import { Banner } from '@/components/ui';
 import { cashToHandOver } from '@/core/actions/expenses';
 import { findReceipt } from '@/core/logic/ledger';
-import { CATEGORIES } from '@/core/models/category';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { slotOf, type ExpenseDraft } from '../expenseDrafts';
@@ -24,6 +22,7 @@ import { useExpenseForm } from '../hooks/useExpenseForm';
 import { useSaveExpense } from '../hooks/useSaveExpense';
 import { useTypedAmount } from '../hooks/useTypedAmount';
 import { CarryOver } from './CarryOver';
+import { CategoryField } from './CategoryField';
 import { PayerField } from './PayerField';
 import { ReceiptField } from './ReceiptField';
 import { ShortPocket } from './ShortPocket';
@@ -83,16 +82,7 @@ export function ExpenseForm({ title, origin, restored }: Props): ReactNode {
           <CarryOver original={original} replacement={expense} hasNewPhoto={!!draft.photo} />
         </>
       )}
-      <FormChoice
-        control={control}
-        name="category"
-        label={t('expense.category')}
-        choices={CATEGORIES.map((value) => ({
-          value,
-          label: t(`terms.category.${value}`),
-          icon: CATEGORY_ICONS[value],
-        }))}
-      />
+      <CategoryField control={control} />
       <PayerField control={control} />
       <FormText
         control={control}

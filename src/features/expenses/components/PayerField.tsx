@@ -1,20 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormChoice } from '@/components/form';
 import { MONEY_ICONS, PersonAvatar } from '@/components/purse';
-import { ChoiceChips, ListCard, ListRow, Sheet, type Choice } from '@/components/ui';
+import { Button, ChoiceChips, ListCard, ListRow, Row, Sheet, type Choice } from '@/components/ui';
 import { useOpenPurse } from '@/store/openPurse';
 import { PURSE_PAYERS, typedExpenseSchema, type ExpenseFormState } from '../expenseForm';
 
 // A larger crew would push the rest of the form out of sight, and is listed in a sheet.
 const MOST_CHIPS = 10;
 const FROM_LIST = 'fromList';
+const WAYS = typedExpenseSchema.shape.reimburse.options;
 
 export function PayerField({ control }: Pick<ExpenseFormState, 'control'>): ReactNode {
   const { t } = useTranslation();
   const { people } = useOpenPurse().snapshot;
   const { value, onChange } = useController({ control, name: 'paidBy' }).field;
+  const reimburse = useController({ control, name: 'reimburse' }).field;
   const [listing, setListing] = useState(false);
   const payer = people.find(({ id }) => id === value);
   const crewFits = people.length <= MOST_CHIPS;
@@ -46,11 +47,11 @@ export function PayerField({ control }: Pick<ExpenseFormState, 'control'>): Reac
     <>
       <ChoiceChips label={t('expense.payer.label')} {...{ choices, value }} onChange={choose} />
       {payer && (
-        <FormChoice
-          control={control}
-          name="reimburse"
+        <ChoiceChips
+          value={reimburse.value}
+          onChange={reimburse.onChange}
           label={t('expense.makeGood.label', { name: payer.name })}
-          choices={typedExpenseSchema.shape.reimburse.options.map((way) => ({
+          choices={WAYS.map((way) => ({
             value: way,
             label: t(`expense.makeGood.${way}`),
           }))}
@@ -63,10 +64,25 @@ export function PayerField({ control }: Pick<ExpenseFormState, 'control'>): Reac
               <ListRow
                 key={person.id}
                 title={person.name}
-                aria-label={person.name}
                 leading={<PersonAvatar person={person} />}
                 selected={person === payer}
-                onPress={() => choose(person.id)}
+                trailing={
+                  <Row wrap>
+                    {WAYS.map((way) => (
+                      <Button
+                        key={way}
+                        kind="secondary"
+                        compact
+                        label={t(`expense.makeGood.short.${way}`)}
+                        aria-label={t(`expense.makeGood.named.${way}`, { name: person.name })}
+                        onPress={() => {
+                          reimburse.onChange(way);
+                          choose(person.id);
+                        }}
+                      />
+                    ))}
+                  </Row>
+                }
               />
             ))}
           </ListCard>

@@ -48,7 +48,7 @@ export function PendingCard({ item }: { item: InboundExpense }): ReactNode {
   return (
     <ListCard testID="pending-item">
       <ItemRow item={item} />
-      <Column style={styles.body}>
+      <Column gap="md" style={styles.body}>
         {item.photoId && <ReceiptPreview photoId={item.photoId} />}
         {item.currency !== currency && (
           <Banner
@@ -80,18 +80,21 @@ export function PendingCard({ item }: { item: InboundExpense }): ReactNode {
           <Button
             kind={repeated ? 'secondary' : 'primary'}
             compact
+            style={styles.action}
             label={t('inbound.add')}
             onPress={() => router.navigate(paths.expense({ inboundId: item.id }))}
           />
           <Button
             kind="secondary"
             compact
+            style={styles.action}
             label={t('inbound.link.action')}
             onPress={() => setLinking({ contested: null })}
           />
           <Button
             kind="quiet"
             compact
+            style={styles.action}
             label={t('inbound.dismiss')}
             disabled={!perform}
             onPress={() =>
@@ -113,4 +116,4 @@ export function PendingCard({ item }: { item: InboundExpense }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ body: { padding: space.md } });
+const styles = StyleSheet.create({ body: { padding: space.md }, action: { flexGrow: 1 } });

@@ -8,7 +8,7 @@ import { useOpenPurse } from '@/store/openPurse';
 
 interface Props {
   replacing: boolean;
-  /** Finishes before the camera opens, when Android may end the app. */
+  /** Stores what must outlast the camera, under which Android may end the app. */
   onOpen(): Promise<void>;
   /** Null when no photo came of it. */
   onClose(photo: Photo | null): Promise<void> | void;
@@ -24,8 +24,8 @@ export function PhotoButtons({ replacing, onOpen, onClose, onRemove }: Props): R
 
   async function take(origin: PhotoOrigin): Promise<void> {
     setOpen(origin);
-    await onOpen();
-    const taken = await photos.take(origin);
+    // Side by side, because a browser opens its picker only within the tap.
+    const [, taken] = await Promise.all([onOpen(), photos.take(origin)]);
     setTrouble(taken.ok ? null : { origin, code: taken.problem.code });
     await onClose(taken.ok && taken.value ? { id: newId(), bytes: taken.value } : null);
     setOpen(null);
