@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MONEY_ICONS, PersonAvatar } from '@/components/purse';
-import { Button, ChoiceChips, ListCard, ListRow, Row, Sheet, type Choice } from '@/components/ui';
+import { Button, ChoiceChips, ListCard, Text, Row, Sheet, type Choice } from '@/components/ui';
 import { useOpenPurse } from '@/store/openPurse';
+import { space } from '@/theme';
 import { PURSE_PAYERS, typedExpenseSchema, type ExpenseFormState } from '../expenseForm';
 
 // A larger crew would push the rest of the form out of sight, and is listed in a sheet.
@@ -61,29 +63,27 @@ export function PayerField({ control }: Pick<ExpenseFormState, 'control'>): Reac
         <Sheet title={t('expense.payer.who')} onClose={() => setListing(false)}>
           <ListCard>
             {people.map((person) => (
-              <ListRow
-                key={person.id}
-                title={person.name}
-                leading={<PersonAvatar person={person} />}
-                selected={person === payer}
-                trailing={
-                  <Row wrap>
-                    {WAYS.map((way) => (
-                      <Button
-                        key={way}
-                        kind="secondary"
-                        compact
-                        label={t(`expense.makeGood.short.${way}`)}
-                        aria-label={t(`expense.makeGood.named.${way}`, { name: person.name })}
-                        onPress={() => {
-                          reimburse.onChange(way);
-                          choose(person.id);
-                        }}
-                      />
-                    ))}
-                  </Row>
-                }
-              />
+              <Row key={person.id} wrap style={styles.person}>
+                <PersonAvatar person={person} small />
+                <Text variant="strong" style={styles.name}>
+                  {person.name}
+                </Text>
+                <Row wrap>
+                  {WAYS.map((way) => (
+                    <Button
+                      key={way}
+                      kind="secondary"
+                      compact
+                      label={t(`expense.makeGood.short.${way}`)}
+                      aria-label={t(`expense.makeGood.named.${way}`, { name: person.name })}
+                      onPress={() => {
+                        reimburse.onChange(way);
+                        choose(person.id);
+                      }}
+                    />
+                  ))}
+                </Row>
+              </Row>
             ))}
           </ListCard>
         </Sheet>
@@ -91,3 +91,8 @@ export function PayerField({ control }: Pick<ExpenseFormState, 'control'>): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  person: { padding: space.sm, justifyContent: 'flex-end' },
+  name: { flexGrow: 1, flexBasis: '25%' },
+});
