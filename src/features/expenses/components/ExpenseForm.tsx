@@ -83,13 +83,13 @@ export function ExpenseForm({ title, origin, restored }: Props): ReactNode {
         </>
       )}
       <CategoryField control={control} />
-      <PayerField control={control} />
       <FormText
         control={control}
         name="description"
         label={t('expense.description')}
         placeholder={t('expense.optional')}
       />
+      <PayerField control={control} />
       <ReceiptField
         draft={draft}
         storedPhotoId={original ? findReceipt(snapshot, original.id)?.id : received?.photoId}
