@@ -36,8 +36,10 @@ export const photos: PhotoSource = {
       }
       if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return fail('accessDenied');
       return succeed(await readPicked(await ImagePicker.launchCameraAsync(OPTIONS)));
-    } catch {
-      return fail('unreadable');
+    } catch (error) {
+      // Up to Android 9 the camera asks for storage access too.
+      const refused = (error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS';
+      return fail(refused ? 'accessDenied' : 'unreadable');
     }
   },
   recover: () =>

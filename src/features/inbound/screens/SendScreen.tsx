@@ -64,7 +64,8 @@ function Ways({ expense, jpeg }: { expense: Expense; jpeg: Uint8Array | null }):
             {...face}
             label={t(`inbound.send.${way}.action`)}
             disabled={viewer === 'sample'}
-            busy={sending.isPending && sending.variables === way}
+            // On iOS, sharing text never settles when it is cancelled inside the chosen app.
+            busy={way === 'file' && sending.isPending && sending.variables === way}
             onPress={() => sending.mutate(way)}
           />
         </Card>
