@@ -33,7 +33,7 @@ export const sharing = {
     message: 'It appears here as soon as the purse has been sent for the first time.',
   },
   invite: {
-    code: 'Crew code',
+    code: 'Share code',
     qr: 'QR code of the crew’s link',
     hint: 'Scan with a phone’s camera, or type the code into Kittiwake Crew.',
     sampleHint: 'This is an example. It opens nothing, and the sample is never sent.',
@@ -47,7 +47,7 @@ export const sharing = {
   updates: 'Updates',
   pushUpdate: 'Push update',
   lastUpdated: 'Crew last updated {{time}}',
-  neverUpdated: 'Nothing has reached the crew yet.',
+  neverUpdated: 'Nothing has been sent with this code yet.',
   pushed: 'Crew updated',
   queued: 'Queued until there is a connection',
   openShare: 'Open Share',

@@ -76,6 +76,7 @@ export function createPushQueue(parts: QueueParts, queries: QueryClient): PushQu
     pushNow(purseId) {
       const [share, revision] = [shareOf(purseId), revisions()?.get(purseId)];
       if (!share || revision === undefined) return;
+      for (const copy of store.getState().record.removals) jobs.wake(removalJob(copy));
       store.setEntry('pending', share.lookupId, {});
       queuePush(share, revision, 0);
     },

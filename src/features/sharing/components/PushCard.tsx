@@ -36,32 +36,34 @@ export function PushCard({ status: { state, pushedAt, receipts }, action }: Prop
 
   return (
     <Card testID="push-card">
-      <Row gap="md">
-        <IconTile name={icon} tone={tone} />
-        <Column gap="none" grow>
-          <Text variant="strong">{t(`sharing.states.${state}`)}</Text>
-          <Text variant="small" tone="muted">
-            {pushedAt
-              ? t('sharing.lastUpdated', { time: formats.instant(pushedAt) })
-              : t('sharing.neverUpdated')}
+      <Column gap="md">
+        <Row gap="md">
+          <IconTile name={icon} tone={tone} />
+          <Column gap="none" grow>
+            <Text variant="strong">{t(`sharing.states.${state}`)}</Text>
+            <Text variant="small" tone="muted">
+              {pushedAt
+                ? t('sharing.lastUpdated', { time: formats.instant(pushedAt) })
+                : t('sharing.neverUpdated')}
+            </Text>
+          </Column>
+        </Row>
+        {state !== 'off' && !isUnderWay(state) && (
+          <Text variant="small" role="alert">
+            {t(`sharing.remedies.${state}`)}
           </Text>
-        </Column>
-      </Row>
-      {state !== 'off' && !isUnderWay(state) && (
-        <Text variant="small" role="alert">
-          {t(`sharing.remedies.${state}`)}
-        </Text>
-      )}
-      {receipts && <ReceiptProgress {...receipts} />}
-      {action || (
-        <Button
-          kind="secondary"
-          compact
-          label={t('sharing.pushUpdate')}
-          disabled={viewer !== 'keeper'}
-          onPress={pushNow}
-        />
-      )}
+        )}
+        {receipts && <ReceiptProgress {...receipts} />}
+        {action || (
+          <Button
+            kind="secondary"
+            compact
+            label={t('sharing.pushUpdate')}
+            disabled={viewer !== 'keeper'}
+            onPress={pushNow}
+          />
+        )}
+      </Column>
     </Card>
   );
 }

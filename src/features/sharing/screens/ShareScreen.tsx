@@ -38,7 +38,6 @@ function SharedPurse({ status, newCode }: { status: ShareStatus; newCode(): void
       {code ? <InviteCard code={code} /> : <CodeComing />}
       <Column gap="lg">
         <PushCard status={status} />
-        <SkippedReceipts ids={status.skippedReceiptIds} />
         {code && (
           <Section title={t('sharing.newCode.section')}>
             <Card>
@@ -49,6 +48,7 @@ function SharedPurse({ status, newCode }: { status: ShareStatus; newCode(): void
             </Card>
           </Section>
         )}
+        <SkippedReceipts ids={status.skippedReceiptIds} />
       </Column>
     </SideBySide>
   );
