@@ -4,7 +4,7 @@ export { FormReason } from './FormReason';
 export { ProblemBanner } from './ProblemBanner';
 export { PurseForm, type Perform } from './PurseForm';
 export { useCorrection } from './useCorrection';
-export { useDiscardGuard } from './useDiscardGuard';
+export { DiscardQuestionHost, useDiscardGuard } from './useDiscardGuard';
 export { useFieldRules, type FieldRule, type FieldRules } from './useFieldRules';
 export { useFormFooter } from './useFormFooter';
 export { useSaving } from './useSaving';

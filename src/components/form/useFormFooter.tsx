@@ -27,7 +27,7 @@ export function useFormFooter<Typed extends FieldValues, Values>(
   const { save, busy, problem } = useSaving();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(false);
-  const guard = useDiscardGuard(isDirty && !saved && !!onSave, options.onDiscard);
+  useDiscardGuard(isDirty && !saved && !!onSave, options.onDiscard);
 
   const leave = useEffectEvent(options.onSaved);
   useEffect(() => {
@@ -52,7 +52,6 @@ export function useFormFooter<Typed extends FieldValues, Values>(
         disabled={!onSave}
         onPress={() => void submit()}
       />
-      {guard}
     </>
   );
 }

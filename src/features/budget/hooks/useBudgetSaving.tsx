@@ -36,7 +36,7 @@ export function useBudgetSaving({ form, showAsSaved }: LiveWorksheet): BudgetSav
   const unsaved = isDirty && !!perform;
   // Deleting the purse closes it, and then there is nothing left to ask about.
   const closed = usePurses(({ open }) => open === null);
-  const guard = useDiscardGuard(unsaved && !closed);
+  useDiscardGuard(unsaved && !closed);
 
   function accepts(round: BudgetRound): Promise<boolean | null> {
     const { action, ...words } = wordsFor(round);
@@ -73,7 +73,6 @@ export function useBudgetSaving({ form, showAsSaved }: LiveWorksheet): BudgetSav
           </Text>
         )}
         {dialog}
-        {guard}
       </>
     ),
   };

@@ -1,5 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { DiscardQuestionHost } from '@/components/form';
 import { keeperPaths } from '@/navigation/paths';
 import { usePreferences } from '@/store/deviceContext';
 import { usePurses } from '@/store/keeperContext';
@@ -10,12 +11,16 @@ function ReopenLastPurse(): null {
   const pathname = usePathname();
   const [launchedAt] = useState(pathname);
   const lastPurseId = usePreferences((state) => state.lastPurseId);
+  const remember = usePreferences((state) => state.update);
   const listings = usePurses((state) => state.listings);
   const listed = listings !== null;
 
   const reopen = useEffectEvent(() => {
     const last = listings?.ok && listings.value.find(({ id }) => id === lastPurseId);
-    if (last && launchedAt === '/' && pathname === '/') router.push(keeperPaths(last.id).home);
+    if (!last || launchedAt !== '/' || pathname !== '/') return;
+    // Forgotten until it has opened, so that a purse which ends the app does so only once.
+    remember({ lastPurseId: null });
+    router.push(keeperPaths(last.id).home);
   });
   useEffect(() => {
     if (listed) reopen();
@@ -25,8 +30,10 @@ function ReopenLastPurse(): null {
 
 export function KeeperLayout(): ReactNode {
   return (
-    <AppFrame>
-      <ReopenLastPurse />
-    </AppFrame>
+    <DiscardQuestionHost>
+      <AppFrame>
+        <ReopenLastPurse />
+      </AppFrame>
+    </DiscardQuestionHost>
   );
 }

@@ -2,13 +2,27 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQuestion } from '@/components/ui';
+import { useQuestion, type Ask } from '@/components/ui';
+import { requiredContext } from '@/store/requiredContext';
 
-/** Asks before the screen is left with unsaved input. Returns the dialog to render. */
-export function useDiscardGuard(unsaved: boolean, onDiscard?: () => void): ReactNode {
+const [AskContext, useAsk] = requiredContext<Ask>('the discard question');
+
+/** Above every screen, because iOS shows no modal from a hidden one, such as another tab. */
+export function DiscardQuestionHost({ children }: { children: ReactNode }): ReactNode {
+  const { ask, dialog } = useQuestion();
+  return (
+    <AskContext value={ask}>
+      {children}
+      {dialog}
+    </AskContext>
+  );
+}
+
+/** Asks before the screen is left with unsaved input. */
+export function useDiscardGuard(unsaved: boolean, onDiscard?: () => void): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { ask, dialog } = useQuestion();
+  const ask = useAsk();
 
   usePreventRemove(unsaved, async ({ data }) => {
     const discard = await ask({
@@ -22,5 +36,4 @@ export function useDiscardGuard(unsaved: boolean, onDiscard?: () => void): React
     // Left to itself, dispatch names this screen as the source, which an outer stack does not know.
     navigation.dispatch({ source: undefined, ...data.action });
   });
-  return dialog;
 }
