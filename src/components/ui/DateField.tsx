@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
-import { localDay, localNoon } from '@/core/logic/days';
+import { clampDay, localDay, localNoon } from '@/core/logic/days';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { usePalette, useScheme } from '@/theme';
 import { Button } from './Button';
@@ -22,9 +22,11 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
   const [calendarOpen, setCalendarOpen] = useState(false);
 
   const shown = formats.day(value, 'full');
+  // iOS marks the nearest allowed day without reporting it, and tapping that day changes nothing.
+  const marked = clampDay(value, min ?? value, max ?? value);
   const picker = {
     mode: 'date' as const,
-    value: localNoon(value),
+    value: localNoon(marked),
     minimumDate: min ? localNoon(min) : undefined,
     maximumDate: max ? localNoon(max) : undefined,
     onValueChange: (_: unknown, picked: Date) => onChange(localDay(picked)),
@@ -34,6 +36,11 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
     Keyboard.dismiss();
     if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
     else setCalendarOpen(true);
+  }
+
+  function accept(): void {
+    onChange(marked);
+    setCalendarOpen(false);
   }
 
   return (
@@ -51,12 +58,12 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
         <Sheet
           title={field.label}
           onClose={() => setCalendarOpen(false)}
-          footer={<Button label={t('common.done')} onPress={() => setCalendarOpen(false)} />}
+          footer={<Button label={t('common.done')} onPress={accept} />}
         >
           <DateTimePicker
             {...picker}
             display="inline"
-            locale={formats.locale}
+            locale={formats.textLocale}
             accentColor={palette.accent}
             themeVariant={scheme}
           />

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
+import { FieldScroll } from './FieldScroll';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -36,9 +37,17 @@ export function Screen(props: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const column = [styles.column, props.wide && styles.wide];
+  const { bottom } = useSafeAreaInsets();
+  // The keyboard covers the home bar, whose margin would otherwise stay as a gap above it.
+  const covered = (props.edges?.includes('bottom') ?? true) ? bottom : 0;
 
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-covered}
+      role="main"
+      style={styles.page}
+    >
       <SafeAreaView edges={props.edges} style={styles.fill}>
         <Row gap="none" style={[column, styles.header, !onBack && styles.headerWithoutBack]}>
           {onBack && (
@@ -64,13 +73,12 @@ export function Screen(props: ScreenProps): ReactNode {
           {props.ownScroll ? (
             <View style={[column, styles.fill]}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FieldScroll
               refreshControl={props.refreshControl}
               contentContainerStyle={[column, styles.content, !!floating && styles.underFloating]}
             >
               {children}
-            </ScrollView>
+            </FieldScroll>
           )}
           {floating}
         </View>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { corner, size, space, themedStyles, useIsWide } from '@/theme';
 import { IconButton } from './Button';
+import { FieldScroll } from './FieldScroll';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -21,6 +22,11 @@ export function Sheet({ title, onClose, header, children, footer }: Props): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
+  // A keyboard that is already up sends no event to make room by, and would cover the sheet.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       transparent
@@ -31,22 +37,23 @@ export function Sheet({ title, onClose, header, children, footer }: Props): Reac
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <SafeAreaView style={[styles.stage, wide && styles.centred]}>
-          <Column style={[styles.sheet, !!header && styles.steady]}>
-            <Row style={styles.titleRow}>
-              <Text variant="heading" role="heading" aria-level={2} grow>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </Row>
-            {header && <Column style={styles.inset}>{header}</Column>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer && <Column style={styles.inset}>{footer}</Column>}
-          </Column>
-        </SafeAreaView>
+        {/* A modal is a window of its own, out of reach of the app's provider. */}
+        <SafeAreaProvider>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <SafeAreaView style={[styles.stage, wide && styles.centred]}>
+            <Column style={[styles.sheet, !!header && styles.steady]}>
+              <Row style={styles.titleRow}>
+                <Text variant="heading" role="heading" aria-level={2} grow>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </Row>
+              {header && <Column style={styles.inset}>{header}</Column>}
+              <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
+              {footer && <Column style={styles.inset}>{footer}</Column>}
+            </Column>
+          </SafeAreaView>
+        </SafeAreaProvider>
       </KeyboardAvoidingView>
     </Modal>
   );
