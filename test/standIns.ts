@@ -67,6 +67,7 @@ export const deviceStandIns = () => ({
     shareText: jest.fn(async () => 'shared'),
     copyText: jest.fn(async () => undefined),
   },
+  crashReports: { report: jest.fn() },
   relay: null,
   watchConnection: switchableConnection().watchConnection,
 });

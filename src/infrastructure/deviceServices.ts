@@ -3,6 +3,7 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import type { DeviceServices } from '@/core/interfaces/services';
+import { startCrashReports } from './crashReports/startCrashReports';
 import { shareSheet } from './documents/shareSheet';
 import { relayUrl } from './relay/addresses';
 import { watchConnection } from './relay/connection';
@@ -27,6 +28,7 @@ export function createDeviceServices(): DeviceServices {
     secrets,
     files,
     shareSheet,
+    crashReports: startCrashReports(),
     relay: relayUrl ? createHttpRelay(relayUrl) : null,
     watchConnection,
   };

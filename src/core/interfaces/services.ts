@@ -1,3 +1,4 @@
+import type { CrashReports } from './crashReports';
 import type { FilePicker, ShareSheet } from './documents';
 import type { IncomingFiles } from './incomingFiles';
 import type { PhotoSource } from './photos';
@@ -19,6 +20,7 @@ export interface DeviceServices {
   secrets: KeyValueStore;
   files: FileStore;
   shareSheet: ShareSheet;
+  crashReports: CrashReports;
   /** Null in a build without a relay address. */
   relay: Relay | null;
   /** Reports whether there is a network, at first and on each change, until told to stop. */

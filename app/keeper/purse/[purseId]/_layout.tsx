@@ -1,1 +1,2 @@
+export { KeeperCrashScreen as ErrorBoundary } from '@/features/shell/screens/KeeperCrashScreen';
 export { PurseLayout as default } from '@/features/shell/screens/PurseLayout';

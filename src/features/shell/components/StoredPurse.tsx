@@ -1,7 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, Screen } from '@/components/ui';
+import { EmptyState, ListCard, Loading, Screen } from '@/components/ui';
+import { RestoreRow } from '@/features/backup/components/RestoreRow';
 import { DeletePurseButton } from '@/features/purses/components/DeletePurseButton';
 import { problemText } from '@/i18n/translator';
 import { keeperPaths } from '@/navigation/paths';
@@ -28,11 +29,12 @@ export function StoredPurse({ purseId, children }: Props): ReactNode {
   const [loaded, setLoaded] = useState(latest);
   if (latest && latest !== loaded) setLoaded(latest);
 
+  const isShown = !!loaded?.ok;
+  useFocusEffect(useCallback(() => void openPurse(purseId), [openPurse, purseId]));
   useFocusEffect(
     useCallback(() => {
-      void openPurse(purseId);
-      remember({ lastPurseId: purseId });
-    }, [openPurse, remember, purseId]),
+      if (isShown) remember({ lastPurseId: purseId });
+    }, [isShown, remember, purseId]),
   );
 
   const access = useMemo<Omit<OpenPurse, 'snapshot'>>(
@@ -65,7 +67,14 @@ export function StoredPurse({ purseId, children }: Props): ReactNode {
             message={problemText(t, loaded.problem)}
             action={{ label: t('common.tryAgain'), onPress: () => void openPurse(purseId) }}
           />
-          {loaded.problem.code === 'purseDamaged' && <DeletePurseButton purseId={purseId} />}
+          {loaded.problem.code === 'purseDamaged' && (
+            <>
+              <ListCard>
+                <RestoreRow />
+              </ListCard>
+              <DeletePurseButton purseId={purseId} />
+            </>
+          )}
         </>
       ) : (
         <Loading />
