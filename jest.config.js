@@ -1,7 +1,20 @@
-const { transform, transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
-
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 const ES_MODULES_ONLY = '@noble|@scure|cookie|p-limit|yocto-queue';
+
+function screensOn(platform, files) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/src/**/__tests__/${files}`],
+    setupFiles: [`<rootDir>/test/androidDialogs.ts`],
+    moduleNameMapper,
+    transform: { ...transform, '\\.receipt$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES_ONLY}|`),
+    ),
+  };
+}
 
 module.exports = {
   testTimeout: 120_000,
@@ -13,15 +26,7 @@ module.exports = {
       moduleNameMapper,
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES_ONLY})/)`],
     },
-    {
-      displayName: 'screens',
-      preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/src/**/__tests__/*.test.tsx'],
-      moduleNameMapper,
-      transform: { ...transform, '\\.receipt$': 'jest-expo/src/preset/assetFileTransformer.js' },
-      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${ES_MODULES_ONLY}|`),
-      ),
-    },
+    screensOn('ios', '*.test.tsx'),
+    screensOn('android', 'onPhones.test.tsx'),
   ],
 };

@@ -1,4 +1,4 @@
-import { configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { KeeperProviders } from '@/features/shell/components/KeeperProviders';
 import { unwrap } from './factories';
 import { keeperStandIns } from './standIns';
@@ -19,8 +19,10 @@ export async function renderKeeper({ snapshot, at = '', services = keeperStandIn
   return { services, stored };
 }
 
-export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+export async function tap(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
