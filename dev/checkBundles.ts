@@ -1,7 +1,14 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { faultsOf } from './build/bundleRules';
+import { filesIn } from './build/filesIn';
 import { mapsFolderOf, modulesOf } from './build/sourceMaps';
 import { BUILDS } from './expoEnv';
+
+const DSN = /https?:\/\/\w+@[\w.:-]+(\/[\w-]+)*\/\d/;
+
+// Read from the bundles, since an export does not record its settings.
+const hasDsn = (folder: string): boolean =>
+  filesIn(folder, /\.(js|hbc)$/).some((file) => DSN.test(readFileSync(file, 'latin1')));
 
 const named = process.argv.slice(2);
 
@@ -9,7 +16,7 @@ for (const target of named.length > 0 ? named : ['web', 'phones']) {
   for (const build of BUILDS) {
     const folder = `dist/${target}/${build}`;
     const faults = existsSync(mapsFolderOf(folder))
-      ? faultsOf(build, modulesOf(folder))
+      ? faultsOf(build, modulesOf(folder), hasDsn(folder))
       : [`is missing: run npm run build:${target}`];
     for (const fault of faults) console.error(`${folder} ${fault}`);
     if (faults.length > 0) process.exitCode = 1;

@@ -4,7 +4,7 @@ import { readAddress } from '@/core/sharing/address';
 import { makeInstallable } from './build/installable';
 import { precompress } from './build/precompress';
 import { setSourceMapsAside } from './build/sourceMaps';
-import { BUILDS, expoEnv, TEST_RELAY_URL, type Build } from './expoEnv';
+import { BUILDS, expoEnv, TEST_RELAY_URL, TEST_SENTRY_DSN, type Build } from './expoEnv';
 
 const { values, positionals } = parseArgs({
   options: { 'for-tests': { type: 'boolean' } },
@@ -16,11 +16,14 @@ const platforms = target === 'phones' ? ['ios', 'android'] : ['web'];
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
 function addressesFor(build: Build): Record<string, string> {
+  const forTests = values['for-tests'] && {
+    EXPO_PUBLIC_RELAY_URL: TEST_RELAY_URL,
+    EXPO_PUBLIC_CREW_URL: TEST_RELAY_URL,
+    EXPO_PUBLIC_SENTRY_DSN: TEST_SENTRY_DSN,
+  };
   // The crew's page calls the relay that serves it, and its content security policy allows no other.
-  if (build === 'crew' && target === 'web') return { EXPO_PUBLIC_RELAY_URL: '' };
-  return values['for-tests']
-    ? { EXPO_PUBLIC_RELAY_URL: TEST_RELAY_URL, EXPO_PUBLIC_CREW_URL: TEST_RELAY_URL }
-    : {};
+  const servedByRelay = build === 'crew' && target === 'web';
+  return { ...forTests, ...(servedByRelay && { EXPO_PUBLIC_RELAY_URL: '' }) };
 }
 
 async function exportBuild(build: Build): Promise<void> {

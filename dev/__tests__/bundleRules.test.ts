@@ -4,6 +4,7 @@ test.each([
   ['keeper', 'dev/relay/memoryStorage.ts'],
   ['keeper', 'src/core/__tests__/figures.test.ts'],
   ['keeper', 'app/crew/code.tsx'],
+  ['keeper', 'node_modules/@sentry/core/build/esm/index.js'],
   ['crew', 'test/standIns.ts'],
   ['crew', 'app/keeper/new-purse.tsx'],
   ['crew', 'src/components/form/PurseForm.tsx'],

@@ -21,10 +21,13 @@ const FORBIDDEN: Record<Build, Record<string, RegExp>> = {
   },
 };
 
+const WITHOUT_DSN = { 'the Sentry SDK, without a DSN': /node_modules\/@sentry\// };
+
 /** One line for each thing that is wrong with a build's list of modules. */
-export function faultsOf(build: Build, modules: string[]): string[] {
+export function faultsOf(build: Build, modules: string[], hasDsn = false): string[] {
   const root = `src/builds/${build}.tsx`;
-  const intruders = Object.entries(FORBIDDEN[build]).flatMap(([what, pattern]) =>
+  const forbidden = { ...FORBIDDEN[build], ...(!hasDsn && WITHOUT_DSN) };
+  const intruders = Object.entries(forbidden).flatMap(([what, pattern]) =>
     modules.filter((path) => pattern.test(path)).map((path) => `holds ${what}: ${path}`),
   );
   return modules.includes(root) ? intruders : [`lacks ${root}`, ...intruders];

@@ -1,4 +1,5 @@
-import { TEST_RELAY_URL } from '../../dev/expoEnv';
+import { withHostAt } from '../../dev/chromium';
+import { TEST_RELAY_URL, TEST_SENTRY_DSN } from '../../dev/expoEnv';
 import { UNLIMITED } from '../../dev/relay/relayProcess';
 import { test as base, expect, userOf } from './app';
 import { startRelay } from './relay';
@@ -12,18 +13,15 @@ export const CREW_URL = TEST_RELAY_URL;
 export const test = base.extend({
   relay: [
     async ({}, provide) => {
-      const relay = await startRelay(UNLIMITED);
+      const relay = await startRelay({ ...UNLIMITED, CRASH_COLLECTOR_URL: TEST_SENTRY_DSN });
       await provide(relay);
       await relay.close();
     },
     { scope: 'worker' },
   ],
   launchOptions: [
-    ({ launchOptions, relay }, provide) => {
-      const rule = `MAP ${new URL(TEST_RELAY_URL).host} ${new URL(relay.url).host}`;
-      const args = [...launchOptions.args, `--host-resolver-rules=${rule}`];
-      return provide({ ...launchOptions, args });
-    },
+    ({ launchOptions, relay }, provide) =>
+      provide(withHostAt(launchOptions, TEST_RELAY_URL, relay.url)),
     { scope: 'worker' },
   ],
   crew: async ({ browser }, provide) => {

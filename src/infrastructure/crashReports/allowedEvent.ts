@@ -23,7 +23,7 @@ function allowedFrames({ filename = '', lineno, colno = 0 }: StackFrame): StackF
   const script = OWN_SCRIPT.exec(filename)?.[0];
   if (!script) return [];
   // Hermes counts bytecode from 0, and Sentry counts columns from 1.
-  const column = filename.startsWith('address at ') ? colno + 1 : colno;
+  const column = script.endsWith('bundle') && lineno === 1 ? colno + 1 : colno;
   return [{ filename: `app:///${script}`, lineno, colno: column, in_app: true }];
 }
 

@@ -17,7 +17,7 @@ Sentry.init({
   defaultIntegrations: false,
   integrations: [
     Sentry.dedupeIntegration(),
-    ...(isPhone ? [Sentry.reactNativeErrorHandlersIntegration()] : []),
+    ...(isPhone ? [Sentry.reactNativeErrorHandlersIntegration({ patchGlobalPromise: false })] : []),
   ],
   sendClientReports: false,
   transportOptions: { fetchOptions: { credentials: 'omit', referrerPolicy: 'no-referrer' } },
