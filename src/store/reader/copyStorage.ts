@@ -36,6 +36,10 @@ export class CopyStorage {
     return this.device.secrets.set(KEYS, JSON.stringify(keys));
   }
 
+  async holdsLedger(): Promise<boolean> {
+    return (await this.device.files.list(FOLDER)).some((name) => name.endsWith('.ledger'));
+  }
+
   async readLedger(keys: ShareKeys): Promise<SealedLedger | null> {
     const bytes = await this.device.files.read(FOLDER, ledgerName(keys));
     if (!bytes) return null;

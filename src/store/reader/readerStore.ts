@@ -14,6 +14,8 @@ export interface ReaderState extends Memory {
   loaded: boolean;
   /** The last good copy of the purse that this device follows. */
   copy: Copy | null;
+  /** A copy is stored, and the secure store no longer has its key. */
+  codeLost: boolean;
   load(): Promise<void>;
   /** Finds a code's purse, and changes nothing. */
   lookUp(
@@ -61,15 +63,15 @@ export function createReaderStore(
         }
         const receiptIds = copy.snapshot.receipts.map(({ id }) => id);
         await storage.keepOnly(copy.keys, receiptIds).catch(ignore);
-        set({ copy });
+        set({ copy, codeLost: false });
       }
       if (get().gone) remember({ gone: false });
       return done;
     }
 
     async function restore(): Promise<void> {
-      const keys = await storage.readKeys();
-      if (!keys) return;
+      const keys = await storage.readKeys().catch(ignore);
+      if (!keys) return set({ codeLost: await storage.holdsLedger() });
       const blob = await storage.readLedger(keys).catch(ignore);
       const stored = blob && (await openCopy(keys, blob));
       if (stored?.ok) return set({ copy: stored.value });
@@ -81,6 +83,7 @@ export function createReaderStore(
       ...NO_MEMORY,
       loaded: false,
       copy: null,
+      codeLost: false,
 
       load: () =>
         inTurn(async () => {

@@ -106,6 +106,20 @@ test('a damaged file is fetched again with the stored key', async () => {
   expect(nameIn(await started(device))).toBe('Version 5');
 });
 
+test.each([
+  ['is empty', async () => null],
+  ['cannot be read', () => Promise.reject(new Error('Could not decrypt the value'))],
+])('a secure store that %s is reported until the code is entered again', async (_, get) => {
+  const { device } = await followingVersion5();
+  const reader = await started({ ...device, secrets: { ...device.secrets, get } });
+  expect(reader()).toMatchObject({ copy: null, codeLost: true });
+  unwrap(await reader().follow(await copyOf(5)));
+  expect(reader().codeLost).toBe(false);
+
+  unwrap(await reader().leave());
+  expect((await started(device))().codeLost).toBe(false);
+});
+
 test('a receipt is fetched once, a tampered one is not kept, and a skipped one is not asked for', async () => {
   const { relay, reader } = await followingVersion5();
   expect(await reader().loadReceipt(skipped.id)).toBeNull();
