@@ -1,3 +1,4 @@
+import fr from '../src/i18n/translations/fr.json';
 import {
   anExpense,
   aPayment,
@@ -119,17 +120,19 @@ test('yen, dinar and rupiah keep their own decimals', async ({ user }) => {
 
 test.describe('in a French locale', () => {
   test.use({ locale: 'fr-FR' });
-  test.beforeEach(({ page }) =>
-    page.addInitScript(() => localStorage.setItem('preferences', '{"language":"en"}')),
-  );
 
   test('12,50 is saved as typed while the field still has the focus', async ({ page, user }) => {
+    // The purse is seeded in English, and then the app follows the device again.
+    await page.goto('/');
+    await page.evaluate(() => localStorage.setItem('preferences', '{"language":"en"}'));
     await openPurse(user, funded());
-    await user.tap('Add expense');
-    await expect(user.field('Amount')).toBeFocused();
+    await page.addInitScript(() => localStorage.removeItem('preferences'));
+    await page.reload();
+    await user.tap(fr.shell.addExpense);
+    await expect(user.field(fr.common.amount)).toBeFocused();
     await page.keyboard.type('12,50');
     // A real click would move the focus first, which a tap on a phone does not.
-    await user.control('Save').evaluate((save) => [save.click(), save.click()]);
+    await user.control(fr.common.save).evaluate((save) => [save.click(), save.click()]);
     await expect(user.byId('spent')).toHaveText(/^\D*12,50\D*$/);
   });
 });
