@@ -25,6 +25,7 @@ export interface Push {
   readPhoto(receiptId: string): Promise<Uint8Array | null>;
   /** Stores and returns a version above `floor` and above every one taken before. */
   takeVersion(floor: number): Promise<number>;
+  recentDeletes(): ShareProgress['recentDeletes'];
   note(progress: Partial<ShareProgress>): Promise<void>;
   onReceipts(count: ReceiptCount): void;
   /** Whether a newer push, or the end of this code, has made the rest pointless. */
@@ -35,6 +36,15 @@ export type PushProblem = RelayProblem | 'superseded';
 type Outcome<Value = void> = Result<Value, PushProblem>;
 
 const TRIES_AFTER_CONFLICTS = 3;
+const LATEST_ARRIVAL_MS = 10 * 60_000;
+
+/** A delete has no version, so one that arrives late would undo a newer upload of that receipt. */
+function deletesStillTravelling(push: Push): ShareProgress['recentDeletes'] {
+  const now = push.now().getTime();
+  return Object.fromEntries(
+    Object.entries(push.recentDeletes()).filter(([, at]) => Math.abs(now - at) < LATEST_ARRIVAL_MS),
+  );
+}
 
 /** Resolves with the ids of the receipts that the relay holds. */
 async function sendLedger(push: Push, skippedReceiptIds: string[]): Promise<Outcome<string[]>> {
@@ -60,6 +70,8 @@ async function sendLedger(push: Push, skippedReceiptIds: string[]): Promise<Outc
 async function deleteReceipts(push: Push, receiptIds: Iterable<string>): Promise<Outcome> {
   for (const id of receiptIds) {
     if (push.isSuperseded()) return fail('superseded');
+    const recentDeletes = { ...deletesStillTravelling(push), [id]: push.now().getTime() };
+    await push.note({ recentDeletes });
     const deleted = await push.relay.deleteReceipt(push.access, id);
     if (!deleted.ok && deleted.problem.code !== 'notFound') return deleted;
   }
@@ -113,7 +125,9 @@ async function sendReceipts(
 
 /** Brings the relay up to date. Each further pass skips at least one more receipt, so it ends. */
 export async function pushPurse(push: Push, room: Room): Promise<Outcome> {
-  const { wanted, skippedReceiptIds } = planReceipts(push.snapshot.receipts, room);
+  const travelling = deletesStillTravelling(push);
+  const isHeldBack = ({ id }: Receipt): boolean => id.toLowerCase() in travelling;
+  const { wanted, skippedReceiptIds } = planReceipts(push.snapshot.receipts, room, isHeldBack);
   const held = await sendLedger(push, skippedReceiptIds);
   if (!held.ok) return held;
 

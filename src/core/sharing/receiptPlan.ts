@@ -27,7 +27,11 @@ export interface ReceiptPlan {
 export const sealedSizeOf = (receipt: Receipt): number => receipt.size + ENVELOPE_BYTES;
 
 /** The newest receipts that fit. One that could never be sent takes no room from the others. */
-export function planReceipts(receipts: readonly Receipt[], room: Room): ReceiptPlan {
+export function planReceipts(
+  receipts: readonly Receipt[],
+  room: Room,
+  isHeldBack: (receipt: Receipt) => boolean,
+): ReceiptPlan {
   const newestFirst = receipts
     .map((receipt, position) => ({ receipt, position, time: Date.parse(receipt.addedAt) }))
     .sort((one, other) => other.time - one.time || other.position - one.position);
@@ -38,7 +42,7 @@ export function planReceipts(receipts: readonly Receipt[], room: Room): ReceiptP
   for (const { receipt } of newestFirst) {
     const sendable = sealedSizeOf(receipt) <= room.bytesEach && !unusable.has(receipt.id);
     if (sendable) total += sealedSizeOf(receipt);
-    if (sendable && total <= room.totalBytes) plan.wanted.push(receipt);
+    if (sendable && total <= room.totalBytes && !isHeldBack(receipt)) plan.wanted.push(receipt);
     else plan.skippedReceiptIds.push(receipt.id);
   }
   return plan;

@@ -15,6 +15,8 @@ const progressSchema = z.object({
   pushedAt: instantSchema.nullable().catch(null),
   skippedReceiptIds: z.array(z.string()).catch([]),
   room: roomSchema.catch(FULL_ROOM),
+  /** When a delete was last sent, in milliseconds, by the receipt's id in lower case. */
+  recentDeletes: z.record(z.string(), z.number()).catch({}),
 });
 export type ShareProgress = z.infer<typeof progressSchema>;
 

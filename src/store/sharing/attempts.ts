@@ -54,6 +54,7 @@ async function push(
         await note({ version });
         return version;
       },
+      recentDeletes: () => share()?.recentDeletes ?? {},
       onReceipts: (receipts) => store.setEntry('pending', lookupId, { receipts }),
       isSuperseded: () => signal.aborted,
     },

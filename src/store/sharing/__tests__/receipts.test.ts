@@ -107,3 +107,21 @@ test('on a slow line progress shows, a new expense overtakes, and nothing is sen
   expect(await shared()).toEqual({ skipped: [], sent: range(0, 6) });
   expect(takeRequests()).toHaveLength(2 + 6);
 });
+
+test('a receipt that comes back stays skipped while its delete may still arrive', async () => {
+  const { phone, receipts, shared } = await withReceipts([100]);
+  await issueCode(phone);
+  const backup = await phone.stored();
+  await phone.setPhoto(receipts[0].expenseId, 200);
+  await seconds(3);
+  await phone.app.purses.putPurse(backup, receipts);
+  await seconds(3);
+  expect(await shared()).toEqual({ skipped: [0], sent: [] });
+
+  const tenMinutesOn = new Date(phone.services.now().getTime() + 600_000);
+  phone.services.now = () => tenMinutesOn;
+  await phone.restart();
+  await phone.addExpense();
+  await seconds(3);
+  expect(await shared()).toEqual({ skipped: [], sent: [0] });
+});
