@@ -36,7 +36,7 @@ export const problems: Record<ProblemCode, string> = {
   reimbursementTooLarge: 'That is more than is still unpaid of the expense.',
   moneyBackTooLarge: 'The money back on an expense cannot be more than the expense.',
   invalidData: 'The data is not valid at “{{place}}”: $t(flaws.{{flaw}}).',
-  notABackup: 'This is not a Kittiwake backup, or it has been cut short.',
+  notABackup: 'This is not a Kittiwake backup.',
   versionMismatch: 'Version mismatch: this backup has a newer or unknown format. Update Kittiwake.',
   purseNotFound: 'This purse is not on this device.',
   purseDamaged:

@@ -11,6 +11,7 @@ export const reader = {
     unlocking: 'Unlocking… {{percent}}%',
     fetching: 'Fetching the purse…',
     privacy: 'Read-only, and encrypted with your crew’s code.',
+    lost: 'This device has lost the code. Enter it again to keep following the purse.',
     problems: {
       required: 'Enter the code from your bookkeeper.',
       codeLength: 'A code has 8 letters and digits.',

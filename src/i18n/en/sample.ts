@@ -1,4 +1,6 @@
 export const sample = {
+  name: 'Ionian Islands',
+  household: 'The Holts',
   entries: {
     shop: 'The big shop in Lefkada',
     deposit: 'Paddleboard deposit',

@@ -9,7 +9,7 @@ export const shell = {
     title: 'This screen stopped working',
     keeper: 'Everything that you saved is still on this device.',
     crew: 'The purse itself is not affected.',
-    enterCode: 'Enter a share code',
+    enterCode: 'Enter a crew code',
   },
   menu: {
     title: 'Purse menu',

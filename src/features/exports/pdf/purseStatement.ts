@@ -60,7 +60,7 @@ export function purseStatement(
 
   const name = fileName(purse.name, 'pdf', t('exports.pdf.fileLabel'));
   const page = renderPage({
-    locale: formats.locale,
+    locale: formats.textLocale,
     name,
     kind: t('exports.pdf.kind'),
     title: purse.name,
