@@ -59,7 +59,9 @@ test.each([
 
 test.each(LANGUAGE_CODES.filter((code) => code !== 'en'))('the sample is in %s', (language) => {
   const t = speaking(language);
-  const descriptions = sampleVoyage(t).entries.map(({ description }) => description);
+  const { purse, people, entries } = sampleVoyage(t);
+  expect([purse.name, people[0].household]).toEqual([t('sample.name'), t('sample.household')]);
+  const descriptions = entries.map(({ description }) => description);
   expect(descriptions).toContain(t('sample.entries.bakery'));
   expect(descriptions).not.toContain('Bakery');
 });

@@ -15,6 +15,7 @@ import {
 } from '@/core/text/worksheet';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { problemText } from '@/i18n/translator';
+import { useLocaleChange } from '@/i18n/useLocaleChange';
 import { useOpenPurse } from '@/store/openPurse';
 
 export interface LiveWorksheet {
@@ -51,11 +52,18 @@ export function useWorksheet(): LiveWorksheet {
   const showAsSaved = (budget: Budget | null): void => form.reset(write(budget));
 
   // The tab stays mounted, and a restored backup can replace the budget beneath it.
-  const savedText = JSON.stringify(saved);
+  const stored = JSON.stringify([snapshot.budget, snapshot.purse.currency]);
   const followSaved = useEffectEvent(() => {
-    if (savedText !== JSON.stringify(form.formState.defaultValues)) form.reset(saved);
+    if (JSON.stringify(saved) !== JSON.stringify(form.formState.defaultValues)) form.reset(saved);
   });
-  useEffect(() => followSaved(), [savedText]);
+  useEffect(() => followSaved(), [stored]);
+
+  useLocaleChange(() => {
+    const before: Record<string, unknown> = form.formState.defaultValues ?? {};
+    const edits = Object.entries(form.getValues()).filter(([name, text]) => text !== before[name]);
+    form.reset(saved);
+    form.reset({ ...saved, ...Object.fromEntries(edits) }, { keepDefaultValues: true });
+  });
 
   const typed = { ...saved, ...useWatch({ control: form.control }) };
   const { budget, problems } = readWorksheet(typed, snapshot, locale);

@@ -14,9 +14,8 @@ export const nextId = steadyIds(0);
 
 export const june = (day: number): Day => `2026-06-${String(day).padStart(2, '0')}`;
 
-export const purse: Purse = {
+export const purse: Omit<Purse, 'name'> = {
   id: nextId(),
-  name: 'Ionian Islands',
   currency: 'EUR',
   startDate: june(13),
   endDate: june(26),
@@ -34,9 +33,9 @@ const person = (name: string, details: Partial<Person> = {}): Person => ({
 });
 
 export const crew = {
-  maren: person('Maren Holt', { household: 'The Holts' }),
-  jonas: person('Jonas Holt', { household: 'The Holts' }),
-  pia: person('Pia Holt', { household: 'The Holts', share: 0.5 }),
+  maren: person('Maren Holt'),
+  jonas: person('Jonas Holt'),
+  pia: person('Pia Holt', { share: 0.5 }),
   amara: person('Amara Okafor'),
   luca: person('Luca Ferri'),
   sofie: person('Sofie de Wit', { leaveDate: june(20) }),

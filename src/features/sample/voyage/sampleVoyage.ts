@@ -65,9 +65,10 @@ const receiveFuelBill =
 function logbook(t: TFunction): Record<number, Action[]> {
   const { maren, jonas, pia, amara, luca, sofie, tomas } = crew;
   const text = t('sample.entries', { returnObjects: true });
+  const holts = [maren, jonas, pia].map((holt) => ({ ...holt, household: t('sample.household') }));
   return {
     13: [
-      savePeople([maren, jonas, pia, amara, luca, { ...sofie, leaveDate: null }, tomas]),
+      savePeople([...holts, amara, luca, { ...sofie, leaveDate: null }, tomas]),
       saveBudget(budgetWithDockNights(2)),
       issueBudgetRound,
       payDues('app', maren, jonas, pia),
@@ -139,6 +140,7 @@ function logbook(t: TFunction): Record<number, Action[]> {
 /** Plays the logbook through the real actions, so the sample obeys every rule that they do. */
 export function sampleVoyage(t: TFunction): Snapshot {
   const newId = steadyIds(1);
+  const empty = emptySnapshot({ ...purse, name: t('sample.name') });
   return Object.entries(logbook(t)).reduce((snapshot, [day, actions]) => {
     const today = june(Number(day));
     const next = applyAction(together(...actions), snapshot, {
@@ -148,5 +150,5 @@ export function sampleVoyage(t: TFunction): Snapshot {
     });
     if (!next.ok) throw new Error(`The sample breaks a rule on ${today}: ${next.problem.code}`);
     return next.value;
-  }, emptySnapshot(purse));
+  }, empty);
 }
