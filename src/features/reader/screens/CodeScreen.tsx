@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { Button, Column, Icon, Meter, Row, Screen, Text, TextField } from '@/components/ui';
+import { Banner, Button, Column, Icon, Meter, Row, Screen, Text, TextField } from '@/components/ui';
 import { PreferencesButton } from '@/features/settings/components/PreferencesLinks';
 import { goBack } from '@/navigation/goBack';
 import { useReader } from '@/store/reader/readerContext';
@@ -44,6 +44,7 @@ export function CodeScreen(): ReactNode {
   const { '#': fragment } = useLocalSearchParams<{ '#'?: string }>();
   const loaded = useReader((state) => state.loaded);
   const following = useReader((state) => !!state.copy);
+  const codeLost = useReader((state) => state.codeLost);
   const { text, type, progress, error, join, dialog } = useJoining();
   const [typing, setTyping] = useState(false);
 
@@ -71,6 +72,7 @@ export function CodeScreen(): ReactNode {
     >
       {/* With the keyboard open, the welcome would push the field out of view. */}
       {!typing && <Welcome />}
+      {codeLost && <Banner tone="warning" message={t('reader.code.lost')} />}
       <TextField
         label={t('reader.code.label')}
         hint={t('reader.code.hint')}

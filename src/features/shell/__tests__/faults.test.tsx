@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { anExpense, aPerson, aPurse, aSnapshot, newId, stamp, unwrap } from '@test/factories';
 import { renderKeeper, tap, type } from '@test/renderKeeper';
-import { keeperStandIns } from '@test/standIns';
+import { deviceStandIns, keeperStandIns } from '@test/standIns';
+import { CrewProviders } from '@/features/reader/components/CrewProviders';
 import { openNodeSql } from '../../../../dev/nodeSql';
 
 let mockPurseCrashes = false;
@@ -73,4 +74,13 @@ test('a receipt whose file is gone says so, and can be replaced', async () => {
   await renderKeeper({ snapshot, at: `/entry/${expense.id}` });
   expect(await screen.findByText('This photo is not on this device.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Replace photo' })).toBeEnabled();
+});
+
+test('a crew phone that has a copy and has lost its key says why it asks for the code', async () => {
+  const services = deviceStandIns();
+  await services.files.write('followed', `${'a'.repeat(32)}.ledger`, new Uint8Array(64));
+  renderRouter('app/crew', {
+    wrapper: ({ children }) => <CrewProviders services={services}>{children}</CrewProviders>,
+  });
+  expect(await screen.findByText(/has lost the code/)).toBeOnTheScreen();
 });
