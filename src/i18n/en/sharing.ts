@@ -33,7 +33,7 @@ export const sharing = {
     message: 'It appears here as soon as the purse has been sent for the first time.',
   },
   invite: {
-    code: 'Share code',
+    code: 'Crew code',
     qr: 'QR code of the crew’s link',
     hint: 'Scan with a phone’s camera, or type the code into Kittiwake Crew.',
     sampleHint: 'This is an example. It opens nothing, and the sample is never sent.',
@@ -44,7 +44,6 @@ export const sharing = {
     failed: 'That could not be copied or sent. Read the code out, or let the crew scan it.',
     text: 'Follow the purse for {{purse}}:\n{{link}}\n\nOr enter this code in Kittiwake Crew: {{code}}',
   },
-  updates: 'Updates',
   pushUpdate: 'Push update',
   lastUpdated: 'Crew last updated {{time}}',
   neverUpdated: 'Nothing has been sent with this code yet.',
