@@ -4,7 +4,7 @@ import { createSqlitePurses } from '@/infrastructure/database/sqlitePurses';
 import { openNodeSql } from '../dev/nodeSql';
 import { stamp } from './factories';
 
-export function memoryKeyValues() {
+function memoryKeyValues() {
   const values = new Map();
   return {
     values,

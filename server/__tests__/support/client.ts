@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-export const randomHex = (bytes) => randomBytes(bytes).toString('hex');
+const randomHex = (bytes) => randomBytes(bytes).toString('hex');
 export const hashOfHex = (hex) => createHash('sha256').update(hex, 'hex').digest('hex');
 
 function answerOf(status, headers, body) {

@@ -1,7 +1,7 @@
 import { fail, succeed, type Result } from '@/core/result';
 
 const ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-export const CODE_LENGTH = 8;
+const CODE_LENGTH = 8;
 
 export type RandomBytes = (length: number) => Uint8Array;
 

@@ -30,7 +30,7 @@ export interface ExpenseOrigin {
   received?: InboundExpense;
 }
 
-export const isPursePayer = (paidBy: string): paidBy is keyof typeof PURSE_PAYERS =>
+const isPursePayer = (paidBy: string): paidBy is keyof typeof PURSE_PAYERS =>
   paidBy in PURSE_PAYERS;
 
 export function toExpense(id: string, values: ExpenseValues, origin: ExpenseOrigin): NewExpense {

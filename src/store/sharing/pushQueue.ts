@@ -4,7 +4,7 @@ import { attemptPush, attemptRemoval, type QueueParts } from './attempts';
 import { createJobs } from './jobs';
 
 /** Lets a run of saves go out as one push. */
-export const PAUSE_MS = 2000;
+const PAUSE_MS = 2000;
 
 export interface PushQueue {
   /** Starts whatever the record and the purses' revisions say is waiting. */

@@ -16,11 +16,16 @@ jest.mock('expo-file-system', () => {
       this.exists = mockDisk.has(this.uri);
     }
     create = () => mockDisk.set(this.uri, new Uint8Array());
-    write = (bytes) => mockDisk.set(this.uri, bytes);
+    open = () => ({ writeBytes: (bytes) => mockDisk.set(this.uri, bytes), close: () => undefined });
     bytes = async () => mockDisk.get(this.uri);
-    move = async ({ uri }) => mockDisk.set(uri, mockDisk.get(this.uri)).delete(this.uri);
+    moveSync = ({ uri }) => mockDisk.set(uri, mockDisk.get(this.uri)).delete(this.uri);
   }
-  return { File: Place, Directory: Place, Paths: { document: 'file:///before/Documents' } };
+  return {
+    File: Place,
+    Directory: Place,
+    FileMode: {},
+    Paths: { document: 'file:///before/Documents' },
+  };
 });
 
 test('receipts still open after the documents folder has moved', async () => {
