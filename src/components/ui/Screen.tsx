@@ -8,8 +8,8 @@ import { FieldScroll } from './FieldScroll';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-// A longer title would be cut short in the large size on a small phone.
-const LONG_TITLE = 16;
+// In the large size on a small phone, such a title would wrap, or break inside a word.
+const LONG_TITLE = /.{15}|\S{13}/;
 
 export interface ScreenProps {
   title: string;
@@ -58,7 +58,7 @@ export function Screen(props: ScreenProps): ReactNode {
             />
           )}
           <Text
-            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+            variant={LONG_TITLE.test(title) ? 'heading' : 'title'}
             role="heading"
             aria-level={1}
             numberOfLines={2}
