@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWatch, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseAmount } from '@/core/text/numbers';
 import { useFormats } from '@/i18n/LocaleProvider';
+import { useLocaleChange } from '@/i18n/useLocaleChange';
 import { useOpenPurse } from '@/store/openPurse';
 import { FormText, type FormTextProps } from './FormFields';
 
@@ -11,10 +12,21 @@ export function FormAmount<Typed extends FieldValues, Values>(
   props: FormTextProps<Typed, Values>,
 ): ReactNode {
   const { t } = useTranslation();
-  const { locale, money } = useFormats();
+  const { locale, money, plainAmount } = useFormats();
   const { currency } = useOpenPurse().snapshot.purse;
-  const typed: string = useWatch({ control: props.control, name: props.name });
-  const read = parseAmount(typed, { currency, locale, allowZero: true, allowNegative: true });
+  const { value: typed, onChange } = useController({
+    control: props.control,
+    name: props.name,
+  }).field;
+  const rules = { currency, allowZero: true, allowNegative: true };
+  const read = parseAmount(typed, { ...rules, locale });
+
+  // `1,200` is another number in German.
+  useLocaleChange((previous) => {
+    const meant = parseAmount(typed, { ...rules, locale: previous });
+    if (meant.ok) onChange(plainAmount(meant.value, currency));
+  });
+
   return (
     <FormText
       inputMode="decimal"
