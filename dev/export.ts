@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { readAddress } from '@/core/sharing/address';
 import { makeInstallable } from './build/installable';
+import { preloadFonts } from './build/pageHead';
 import { precompress } from './build/precompress';
 import { setSourceMapsAside } from './build/sourceMaps';
 import { BUILDS, expoEnv, TEST_RELAY_URL, TEST_SENTRY_DSN, type Build } from './expoEnv';
@@ -42,6 +43,7 @@ async function exportBuild(build: Build): Promise<void> {
 
   setSourceMapsAside(folder);
   if (target === 'web') {
+    preloadFonts(folder);
     await makeInstallable(folder, build);
     await precompress(folder);
   }

@@ -1,8 +1,9 @@
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { configFor } from '../../app.config';
 import type { Build } from '../expoEnv';
+import { addToHead } from './pageHead';
 
 const HEAD_LINKS =
   '<link rel="manifest" href="/manifest.webmanifest" />' +
@@ -27,9 +28,7 @@ function addManifest(folder: string, build: Build): void {
     icons,
   };
   writeFileSync(join(folder, 'manifest.webmanifest'), JSON.stringify(manifest));
-
-  const page = join(folder, 'index.html');
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${HEAD_LINKS}</head>`));
+  addToHead(folder, HEAD_LINKS);
 }
 
 /** Gives a web export its manifest, and a service worker that opens it without a connection. */

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
 import { useDevice, usePreferences } from '@/store/deviceContext';
@@ -8,7 +8,8 @@ import { applyTheme } from '../applyTheme';
 /** Shows its children in the chosen language and theme. */
 export function WithPreferences({ children }: { children: ReactNode }): ReactNode {
   const { locales } = useDevice();
-  const loaded = usePreferences((state) => state.loaded);
+  // Deferred, the first screen is built in slices, between which storage and fonts get started.
+  const loaded = useDeferredValue(usePreferences((state) => state.loaded));
   const language = usePreferences((state) => state.language);
   const theme = usePreferences((state) => state.theme);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
