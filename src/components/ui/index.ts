@@ -16,7 +16,7 @@ export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { EmptyState, Loading } from './States';
 export { SwitchRow, type SwitchRowProps } from './SwitchRow';
-export { TabNavigator } from './TabNavigator';
+export { TabBar, type TabFace } from './TabBar';
 export { Text, type TextProps, type Tone } from './Text';
 export { Tap } from './Tap';
 export { TextField, type TextFieldProps } from './TextField';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabNavigator } from '@/components/ui';
+import { TabNavigator } from '@/features/shell/components/TabNavigator';
 
 const TABS = [
   { name: 'index', icon: 'person-outline' },
