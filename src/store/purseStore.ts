@@ -19,7 +19,7 @@ export interface PurseState {
   openPurse(purseId: string): Promise<void>;
   /** The latest snapshot of any purse, open or not. */
   readPurse(purseId: string): Promise<Result<Snapshot>>;
-  /** Stores a new or restored purse, in place of any with the same id. */
+  /** Stores a new or restored purse, in place of any with the same id, and opens it. */
   putPurse(snapshot: Snapshot, photos?: Photos): Promise<Result>;
   deletePurse(purseId: string): Promise<Result>;
   /** Checks and saves an action, with the new photos that it names, all or nothing. */
@@ -72,8 +72,10 @@ export function createPurseStore(services: Needs): PurseStore {
       const checked = checkSnapshot(snapshot);
       if (!checked.ok) return checked;
       const saved = await save(snapshot, photos, () => purses.put(snapshot));
-      if (saved.ok) await sweepPhotos(files, snapshot);
-      return saved;
+      if (!saved.ok) return saved;
+      set({ open: { purseId: snapshot.purse.id, snapshot: succeed(snapshot) } });
+      await sweepPhotos(files, snapshot);
+      return done;
     }
 
     async function openPurse(purseId: string): Promise<void> {
