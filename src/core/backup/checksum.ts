@@ -1,11 +1,14 @@
+import { sumBy } from '@/core/logic/arithmetic';
+import { between, inSlices, type Steps } from '@/core/steps';
+
 const ADLER_PRIME = 65521;
 // Short enough for both sums to stay exact between reductions.
 const RUN_LENGTH = 65536;
 
 /** Finds accidental damage. A cryptographic hash is too slow on a phone's engine for photos. */
-export function adler32(bytes: Uint8Array): number {
-  let low = 1;
-  let high = 0;
+export function adler32(bytes: Uint8Array, ofEarlierBytes = 1): number {
+  let low = ofEarlierBytes % 65536;
+  let high = Math.floor(ofEarlierBytes / 65536);
   for (let start = 0; start < bytes.length; start += RUN_LENGTH) {
     const end = Math.min(bytes.length, start + RUN_LENGTH);
     for (let at = start; at < end; at++) {
@@ -25,6 +28,31 @@ function withSortedKeys(_key: string, value: unknown): unknown {
   return sorted;
 }
 
-/** The same for any indentation, escaping or order of keys in the file that held the data. */
-export const checksumOf = (data: unknown): number =>
-  adler32(new TextEncoder().encode(JSON.stringify(data ?? null, withSortedKeys)));
+function* checksumOf(data: unknown): Steps<number> {
+  let sum: number | undefined;
+  const add = (text: string): number => (sum = adler32(new TextEncoder().encode(text), sum));
+  if (!Array.isArray(data)) return add(JSON.stringify(data ?? null, withSortedKeys));
+
+  add('[');
+  yield* inSlices(data, (slice, start) =>
+    add((start > 0 ? ',' : '') + JSON.stringify(slice, withSortedKeys).slice(1, -1)),
+  );
+  return add(']');
+}
+
+/** By part. The same for any indentation, escaping or order of keys in the file that held them. */
+export function* checksumsOf(
+  parts: Record<string, unknown>,
+  names: string[],
+): Steps<Record<string, number>> {
+  const sizeOf = (name: string): number => (Array.isArray(parts[name]) ? parts[name].length : 1);
+  const total = sumBy(names, sizeOf);
+  const sums: [string, number][] = [];
+  let reached = 0;
+  for (const name of names) {
+    const from = reached;
+    reached += sizeOf(name) / total;
+    sums.push([name, yield* between(from, reached, checksumOf(parts[name]))]);
+  }
+  return Object.fromEntries(sums);
+}

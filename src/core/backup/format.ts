@@ -48,5 +48,5 @@ export type FileProblemCode =
 export type BackupProblem = Problem<ProblemCode | FileProblemCode>;
 export type BackupResult<Value = void> = Result<Value, BackupProblem['code']>;
 
-/** Hears how far the work is, from 0 to 1. The work waits for it, which lets a screen draw. */
-export type Progress = (fraction: number) => void | Promise<void>;
+/** The part of a progress bar that the books get, ahead of the photos. */
+export const BOOKS_SHARE = 0.5;

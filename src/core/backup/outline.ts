@@ -1,7 +1,8 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { SeekableFile } from '@/core/interfaces/documents';
 import { fail, succeed } from '@/core/result';
-import { BACKUP_LIMITS, MEGABYTE, type BackupResult, type Progress } from './format';
+import type { Progress } from '@/core/steps';
+import { BACKUP_LIMITS, MEGABYTE, type BackupResult } from './format';
 
 export const CHUNK_BYTES = 256 * 1024;
 

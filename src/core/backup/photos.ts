@@ -4,13 +4,8 @@ import type { Photo } from '@/core/models/receipt';
 import { photoIds, type Snapshot } from '@/core/models/snapshot';
 import { done, fail, succeed } from '@/core/result';
 import { adler32 } from './checksum';
-import {
-  BACKUP_LIMITS,
-  MEGABYTE,
-  type BackedUpPhoto,
-  type BackupResult,
-  type Progress,
-} from './format';
+import type { Progress } from '@/core/steps';
+import { BACKUP_LIMITS, MEGABYTE, type BackedUpPhoto, type BackupResult } from './format';
 import type { Span } from './outline';
 
 export interface PhotoInFile extends Span {

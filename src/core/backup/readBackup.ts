@@ -6,22 +6,22 @@ import { parseWith } from '@/core/models/parse';
 import type { Photo } from '@/core/models/receipt';
 import { photoIds, type Snapshot } from '@/core/models/snapshot';
 import { done, fail, succeed } from '@/core/result';
-import { checksumOf } from './checksum';
+import { between, withProgress, type Progress } from '@/core/steps';
+import { checksumsOf } from './checksum';
 import {
   BACKUP_FORMAT,
   BACKUP_LIMITS,
   BACKUP_VERSION,
+  BOOKS_SHARE,
   extrasSchema,
   MEGABYTE,
   type BackupResult,
-  type Progress,
 } from './format';
 import { readOutline } from './outline';
 import { checkPhotos, eachPhoto, locatePhotos } from './photos';
 
 const HEAD_BYTES = 64;
-// Roughly its part of the time that checking takes.
-const OUTLINE_SHARE = 0.2;
+const OUTLINE_SHARE = BOOKS_SHARE / 2;
 
 const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
 
@@ -72,15 +72,16 @@ async function check(file: SeekableFile, report?: Progress): Promise<BackupResul
   if (!extras.ok) return extras;
 
   const { checksums, photos: listed, ...about } = extras.value;
-  const place = Object.keys(checksums).find(
-    (part) => checksumOf(data.value[part]) !== checksums[part],
-  );
+  const parts = Object.keys(checksums);
+  const summing = between(OUTLINE_SHARE, BOOKS_SHARE, checksumsOf(data.value, parts));
+  const found = await withProgress(summing, report);
+  const place = parts.find((part) => found[part] !== checksums[part]);
   if (place !== undefined) return fail('altered', { place });
 
   const photos = locatePhotos(snapshot.value, listed, outline.value.spans);
   if (!photos.ok) return photos;
   const sound = await checkPhotos(file, photos.value, (part) =>
-    report?.(OUTLINE_SHARE + part * (1 - OUTLINE_SHARE)),
+    report?.(BOOKS_SHARE + part * (1 - BOOKS_SHARE)),
   );
   if (!sound.ok) return sound;
 

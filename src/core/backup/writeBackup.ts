@@ -2,14 +2,15 @@ import { base64 } from '@scure/base';
 import type { DeleteAccess } from '@/core/interfaces/relay';
 import { photoIds, type Snapshot } from '@/core/models/snapshot';
 import { deleteAccessSchema } from '@/core/sharing/keys';
-import { adler32, checksumOf } from './checksum';
+import { between, withProgress, type Progress } from '@/core/steps';
+import { adler32, checksumsOf } from './checksum';
 import {
   BACKUP_FORMAT,
   BACKUP_LIMITS,
   BACKUP_VERSION,
+  BOOKS_SHARE,
   MEGABYTE,
   type BackedUpPhoto,
-  type Progress,
 } from './format';
 
 export interface BackupSource {
@@ -42,14 +43,14 @@ export async function* writeBackup(
 
   // The schema drops any other key or token that came along.
   const parts = { ...snapshot, sharing: sharing && deleteAccessSchema.parse(sharing) };
-  const checksums = Object.fromEntries(
-    Object.entries(parts).map(([name, part]) => [name, checksumOf(part)]),
-  );
+  const ids = [...photoIds(snapshot)];
+  const booksShare = ids.length > 0 ? BOOKS_SHARE : 1;
+  const summing = between(0, booksShare, checksumsOf(parts, Object.keys(parts)));
+  const checksums = await withProgress(summing, report);
   const envelope = { format: BACKUP_FORMAT, formatVersion: BACKUP_VERSION, appVersion, exportedAt };
   const books = JSON.stringify({ ...envelope, ...parts, checksums });
   yield piece(`${books.slice(0, -1)},"photos":[`, 'books');
 
-  const ids = [...photoIds(snapshot)];
   for (const [index, id] of ids.entries()) {
     const bytes = await loadPhoto(id);
     const photo: BackedUpPhoto = {
@@ -58,7 +59,7 @@ export async function* writeBackup(
       jpeg: bytes && base64.encode(bytes),
     };
     yield piece(`${index > 0 ? ',' : ''}\n${JSON.stringify(photo)}`, 'file');
-    await report?.((index + 1) / ids.length);
+    await report?.(booksShare + ((index + 1) / ids.length) * (1 - booksShare));
   }
   yield piece(']}\n', 'file');
 }

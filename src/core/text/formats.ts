@@ -77,11 +77,11 @@ export const formatsFor = cached((locale: string): Formats => {
   const decimalMark = marks.at(-1) ?? '.';
   const decimals = new Intl.NumberFormat(locale, { useGrouping: false, maximumFractionDigits: 2 });
   const moneyIn = cached((currency: string) => moneyFormat(locale, currency));
-  const daysIn = cached(
-    (style: DayStyle) => new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: 'UTC' }),
-  );
-  const day: Formats['day'] = (value, style = 'short') =>
-    daysIn(style).format(new Date(`${value}T12:00:00Z`));
+  const daysIn = cached((style: DayStyle) => {
+    const dates = new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: 'UTC' });
+    return cached((value: Day) => dates.format(new Date(`${value}T12:00:00Z`)));
+  });
+  const day: Formats['day'] = (value, style = 'short') => daysIn(style)(value);
 
   return {
     locale,

@@ -1,4 +1,5 @@
-import { BACKUP_LIMITS, type BackupResult, type Progress } from '@/core/backup/format';
+import { BACKUP_LIMITS, type BackupResult } from '@/core/backup/format';
+import type { Progress } from '@/core/steps';
 import { recordBackup } from '@/core/backup/lastBackup';
 import { BackupTooLarge, writeBackup, type BackupSource } from '@/core/backup/writeBackup';
 import type { DeviceServices } from '@/core/interfaces/services';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { amountOf } from '@/core/logic/effects';
-import { isEntry, type LedgerLine } from '@/core/logic/journal';
-import { memoize } from '@/core/logic/memo';
+import { isEntry, linesOf, type LedgerLine } from '@/core/logic/journal';
 import type { Snapshot } from '@/core/models/snapshot';
+import { mapInSteps, type Steps } from '@/core/steps';
 import type { Formats } from '@/core/text/formats';
 import { parseAmount } from '@/core/text/numbers';
 import { foldText } from '@/core/text/words';
@@ -10,7 +10,28 @@ import { entryPhrases } from './describeEntry';
 import { describeNote } from './describeNote';
 import { remembering } from './remembering';
 
-export type LedgerSearch = (lines: readonly LedgerLine[], query: string) => readonly LedgerLine[];
+export interface LedgerSearch {
+  /** Keeps the lines that have every word of a query, in their text or as their amount. */
+  find(lines: readonly LedgerLine[], query: string): readonly LedgerLine[];
+  /** Words every line ahead of time, which `find` would otherwise do at the first key. */
+  prepare(): Steps<unknown>;
+}
+
+interface Searchable {
+  text: string;
+  amount: string;
+}
+
+/** Lines as they were last worded, and all that the words of a line can change with. */
+let index = { wordedWith: [] as object[], lines: new WeakMap<LedgerLine, Searchable>() };
+
+/** A new entry changes no other line's words, so the index outlasts most saves. */
+function indexFor(...wordedWith: object[]): WeakMap<LedgerLine, Searchable> {
+  if (wordedWith.some((part, at) => part !== index.wordedWith[at])) {
+    index = { wordedWith, lines: new WeakMap() };
+  }
+  return index.lines;
+}
 
 /** How a plain amount starts if it is the one being typed: `1,659` and `€ 1659.8` both fit 1659.84. */
 function amountPrefix(typed: string, formats: Formats, currency: string): string | null {
@@ -25,7 +46,6 @@ function amountPrefix(typed: string, formats: Formats, currency: string): string
   return decimals ? whole + decimalMark + decimals : whole;
 }
 
-/** Keeps the lines that have every word of a query, in their text or as their amount. */
 export function createSearch(
   translate: TFunction,
   formats: Formats,
@@ -43,21 +63,28 @@ export function createSearch(
     return [title, detail, t(`terms.kind.${line.kind}`), struck];
   }
 
-  const indexed = memoize((line: LedgerLine) => ({
-    text: foldText(phrasesOf(line).join(' ')),
-    amount: isEntry(line) ? formats.plainAmount(Math.abs(amountOf(line)), currency) : '',
-  }));
+  const known = indexFor(translate, formats, snapshot.purse, snapshot.people, snapshot.strikes);
+  function addToIndex(line: LedgerLine): Searchable {
+    const searchable = {
+      text: foldText(phrasesOf(line).join(' ')),
+      amount: isEntry(line) ? formats.plainAmount(Math.abs(amountOf(line)), currency) : '',
+    };
+    known.set(line, searchable);
+    return searchable;
+  }
+
+  const searchableOf = (line: LedgerLine): Searchable => known.get(line) ?? addToIndex(line);
 
   function matcherFor(typed: string): (line: LedgerLine) => boolean {
     const folded = foldText(typed);
     const prefix = amountPrefix(typed, formats, currency);
     return (line) => {
-      const { text, amount } = indexed(line);
+      const { text, amount } = searchableOf(line);
       return text.includes(folded) || (prefix !== null && amount.startsWith(prefix));
     };
   }
 
-  return (lines, query) => {
+  const find: LedgerSearch['find'] = (lines, query) => {
     const words = query.split(/\s+/).filter(Boolean);
     if (words.length === 0) return lines;
     // The spaces in "1 659,84" or "€ 15" do not part two words.
@@ -65,4 +92,6 @@ export function createSearch(
     const matchers = (isOneAmount ? [words.join(' ')] : words).map(matcherFor);
     return lines.filter((line) => matchers.every((matches) => matches(line)));
   };
+
+  return { find, prepare: () => mapInSteps(linesOf(snapshot), searchableOf) };
 }

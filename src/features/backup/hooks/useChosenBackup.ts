@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import type { BackupResult, Progress } from '@/core/backup/format';
+import type { BackupResult } from '@/core/backup/format';
+import type { Progress } from '@/core/steps';
 import { readBackup, type Backup } from '@/core/backup/readBackup';
 import type { SeekableFile } from '@/core/interfaces/documents';
 import type { Snapshot } from '@/core/models/snapshot';

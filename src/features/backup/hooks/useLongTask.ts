@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
-import type { Progress } from '@/core/backup/format';
+import { letScreenDraw, type Progress } from '@/core/steps';
 
 const DRAW_EVERY_MS = 50;
-
-const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 export interface LongTask {
   /** From 0 to 1, and null when nothing is running. */

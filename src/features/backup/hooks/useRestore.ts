@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSaving } from '@/components/form';
-import type { Progress } from '@/core/backup/format';
+import type { Progress } from '@/core/steps';
 import { recordBackup } from '@/core/backup/lastBackup';
 import type { Backup } from '@/core/backup/readBackup';
 import type { Problem, Result } from '@/core/result';

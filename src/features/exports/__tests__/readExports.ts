@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { atOnce } from '@/core/steps';
 import { formatsFor } from '@/core/text/formats';
 import { createTranslator } from '@/i18n/translator';
 import { stamp } from '@test/factories';
@@ -13,7 +14,7 @@ export const minorUnits = (text) => Number(text.replace('−', '-').replace(/[^\
 export const total = (rows, column) => rows.reduce((sum, row) => sum + minorUnits(row[column]), 0);
 
 export function readSheet(snapshot, locale = 'en-GB') {
-  const { name, bytes } = ledgerSheet(t, formatsFor(locale), snapshot);
+  const { name, bytes } = atOnce(ledgerSheet(t, formatsFor(locale), snapshot));
   const text = new TextDecoder().decode(bytes);
   const { data, meta } = Papa.parse(text, { header: true, skipEmptyLines: true });
   return { name, bytes, text, rows: data, separator: meta.delimiter };
@@ -32,10 +33,12 @@ const textOf = (source) =>
     .trim();
 
 export function readStatement(snapshot, { locale = 'en-GB', photos } = {}) {
-  const { name, page } = purseStatement(t, formatsFor(locale), snapshot, {
-    madeAt: stamp.now,
-    photos,
-  });
+  const { name, page } = atOnce(
+    purseStatement(t, formatsFor(locale), snapshot, {
+      madeAt: stamp.now,
+      photos,
+    }),
+  );
 
   /** Each table of a section: its rows by column heading, and its last row apart. */
   function tables(id) {

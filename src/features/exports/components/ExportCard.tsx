@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Column, IconTile, Row, Text, type IconName } from '@/components/ui';
-import type { Progress } from '@/core/backup/format';
+import type { Progress } from '@/core/steps';
 import { storageFailure } from '@/core/storageFailure';
 import { TaskProgress } from '@/features/backup/components/TaskProgress';
 import { useLongTask } from '@/features/backup/hooks/useLongTask';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { withProgress, type Progress } from '@/core/steps';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useDevice } from '@/store/deviceContext';
 import { useOpenPurse } from '@/store/openPurse';
@@ -12,8 +13,8 @@ export function SpreadsheetExport(): ReactNode {
   const { shareSheet } = useDevice();
   const { snapshot } = useOpenPurse();
 
-  async function share(): Promise<void> {
-    const { name, bytes } = ledgerSheet(t, formats, snapshot);
+  async function share(report: Progress): Promise<void> {
+    const { name, bytes } = await withProgress(ledgerSheet(t, formats, snapshot), report);
     await shareSheet.shareFile({ name, mimeType: 'text/csv', content: [bytes] });
   }
 

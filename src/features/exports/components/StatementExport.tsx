@@ -2,7 +2,7 @@ import { base64 } from '@scure/base';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/components/ui';
-import type { Progress } from '@/core/backup/format';
+import { between, withProgress, type Progress } from '@/core/steps';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useDevice } from '@/store/deviceContext';
 import { useOpenPurse, type OpenPurse } from '@/store/openPurse';
@@ -32,9 +32,13 @@ export function StatementExport(): ReactNode {
   const count = purse.snapshot.receipts.length;
 
   async function share(report: Progress): Promise<void> {
-    const photos = withReceipts ? await inlinePhotos(purse, report) : undefined;
+    const photosShare = withReceipts ? 0.8 : 0;
+    const photos = withReceipts
+      ? await inlinePhotos(purse, (part) => report(part * photosShare))
+      : undefined;
     const madeAt = now().toISOString();
-    const { name, page } = purseStatement(t, formats, purse.snapshot, { madeAt, photos });
+    const writing = purseStatement(t, formats, purse.snapshot, { madeAt, photos });
+    const { name, page } = await withProgress(between(photosShare, 1, writing), report);
     await shareSheet.sharePdf(name, page);
   }
 

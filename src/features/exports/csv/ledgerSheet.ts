@@ -6,6 +6,7 @@ import { findReceipt, inLedgerOrder, strikesOf } from '@/core/logic/ledger';
 import { categoryOf } from '@/core/logic/ledgerFilter';
 import type { Entry } from '@/core/models/entry';
 import type { Snapshot } from '@/core/models/snapshot';
+import { between, mapInSteps, type Steps } from '@/core/steps';
 import { fileName } from '@/core/text/fileName';
 import type { Formats } from '@/core/text/formats';
 import { entryPhrases, personOf } from '@/features/ledger/describeEntry';
@@ -67,19 +68,20 @@ function rowOf(t: TFunction, formats: Formats, snapshot: Snapshot, entry: Entry)
 }
 
 /** A row an entry and no row of totals, so that a column's sum is the purse's own figure. */
-export function ledgerSheet(
+export function* ledgerSheet(
   translate: TFunction,
   formats: Formats,
   snapshot: Snapshot,
-): { name: string; bytes: Uint8Array } {
+): Steps<{ name: string; bytes: Uint8Array }> {
   const t = remembering(translate);
   const headings = COLUMNS.map((column) => t(`exports.columns.${column}`));
-  const rows = inLedgerOrder(snapshot).map((entry) => {
+  const worded = mapInSteps(inLedgerOrder(snapshot), (entry) => {
     const row = rowOf(t, formats, snapshot, entry);
     return COLUMNS.map((column) => row[column]);
   });
+  const rows = yield* between(0, 0.5, worded);
   return {
     name: fileName(snapshot.purse.name, 'csv', t('exports.csv.fileLabel')),
-    bytes: writeCsv([headings, ...rows], formats),
+    bytes: yield* between(0.5, 1, writeCsv([headings, ...rows], formats)),
   };
 }

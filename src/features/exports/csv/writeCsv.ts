@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { inSlices, type Steps } from '@/core/steps';
 import type { Formats } from '@/core/text/formats';
 
 export type Cell = string | number | null | undefined;
@@ -18,15 +19,18 @@ const defused = (cell: Cell): Cell =>
   typeof cell === 'string' ? cell.replace(FORMULA_AFTER_SEPARATOR, '$1 ') : cell;
 
 /** UTF-8 with a byte-order mark, without which Excel garbles every accent. */
-export function writeCsv(rows: readonly Cell[][], formats: Formats): Uint8Array {
-  const text = Papa.unparse(
-    rows.map((row) => row.map(defused)),
-    {
-      delimiter: separatorFor(formats),
-      escapeFormulae: FORMULA,
-      // LibreOffice splits at all three unless told otherwise.
-      quotes: (cell: Cell) => /[,;\t]/.test(String(cell)),
-    },
+export function* writeCsv(rows: readonly Cell[][], formats: Formats): Steps<Uint8Array> {
+  const options = {
+    delimiter: separatorFor(formats),
+    escapeFormulae: FORMULA,
+    // LibreOffice splits at all three unless told otherwise.
+    quotes: (cell: Cell) => /[,;\t]/.test(String(cell)),
+  };
+  const texts = yield* inSlices(rows, (slice) =>
+    Papa.unparse(
+      slice.map((row) => row.map(defused)),
+      options,
+    ),
   );
-  return new TextEncoder().encode(`${Papa.BYTE_ORDER_MARK}${text}\r\n`);
+  return new TextEncoder().encode(`${Papa.BYTE_ORDER_MARK}${texts.join('\r\n')}\r\n`);
 }

@@ -1,3 +1,3 @@
 export { html, type Content, type Markup } from './markup';
 export { renderPage, tiles, type Page } from './page';
-export { table, type TableColumn, type TableRow } from './table';
+export { longTable, table, type TableColumn, type TableRow } from './table';

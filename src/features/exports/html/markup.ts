@@ -17,11 +17,14 @@ export type Content = Markup | string | number | false | null | undefined | read
 function render(content: Content): string {
   if (content instanceof Markup) return content.source;
   if (content === false || content == null) return '';
-  if (typeof content === 'object') return content.map(render).join('');
+  if (typeof content === 'object')
+    return content.reduce<string>((source, part) => source + render(part), '');
   return String(content).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? '');
 }
 
 /** Escapes every value but other markup. Lists are joined; false, null and undefined vanish. */
 export function html(literals: TemplateStringsArray, ...values: Content[]): Markup {
-  return new Markup(literals.map((literal, index) => literal + render(values[index])).join(''));
+  return new Markup(
+    literals.reduce((source, literal, at) => source + render(values[at - 1]) + literal),
+  );
 }

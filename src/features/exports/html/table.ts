@@ -1,4 +1,5 @@
 import { sumBy } from '@/core/logic/arithmetic';
+import { atOnce, mapInSteps, type Steps } from '@/core/steps';
 import { html, type Content, type Markup } from './markup';
 
 // In characters: what fits across a page at the full type size, and what a column needs of that.
@@ -31,14 +32,20 @@ function widthOf({ kind = 'text' }: TableColumn, at: number, rows: readonly Tabl
 }
 
 /** Its header repeats on every page, no row splits across two, and long amounts shrink to fit. */
-export function table(columns: readonly TableColumn[], rows: readonly TableRow[]): Markup {
+export const table = (columns: readonly TableColumn[], rows: readonly TableRow[]): Markup =>
+  atOnce(longTable(columns, rows));
+
+export function* longTable(
+  columns: readonly TableColumn[],
+  rows: readonly TableRow[],
+): Steps<Markup> {
   const kindAt = (index: number): string => columns[index]?.kind ?? 'text';
   const widths = columns.map((column, at) => widthOf(column, at, rows));
   const scale = Math.min(1, PAGE_WIDTH / sumBy(widths, Number)).toFixed(2);
   const grid = widths.map((width, at) => (kindAt(at) === 'text' ? '1fr' : `${width}ch`)).join(' ');
 
   const headings = columns.map(({ label }, at) => html`<th class="${kindAt(at)}">${label}</th>`);
-  const lines = rows.map(({ cells, total }) => {
+  const lines = yield* mapInSteps(rows, ({ cells, total }) => {
     const data = columns.map((_, at) => html`<td class="${kindAt(at)}">${cells[at]}</td>`);
     return html`<tr class="${total && 'total'}">
       ${data}

@@ -3,9 +3,10 @@ import { isEntry, linesOf, spendingOf } from '@/core/logic/journal';
 import { findReceipt, isFollowUp } from '@/core/logic/ledger';
 import type { Entry } from '@/core/models/entry';
 import type { Note } from '@/core/models/note';
+import { between, mapInSteps, type Steps } from '@/core/steps';
 import { entryPhrases } from '@/features/ledger/describeEntry';
 import { describeNote } from '@/features/ledger/describeNote';
-import { html, table, type Content, type Markup } from '../html';
+import { html, longTable, type Content, type Markup } from '../html';
 import { figureColumns, type Wording } from './wording';
 
 function entryCells(wording: Wording, entry: Entry): Content[] {
@@ -42,16 +43,17 @@ function noteCells({ t, formats, snapshot, day }: Wording, note: Note): Content[
   return ['', day(note.date), html`<em>${title}</em><small>${changes.join(' · ')}</small>`];
 }
 
-export function ledgerSection(wording: Wording): Markup {
+export function* ledgerSection(wording: Wording): Steps<Markup> {
   const { t, snapshot, figures, figure, numberAndDate } = wording;
-  const rows = linesOf(snapshot).map((line) => ({
+  const worded = mapInSteps(linesOf(snapshot), (line) => ({
     cells: isEntry(line) ? entryCells(wording, line) : noteCells(wording, line),
   }));
+  const rows = yield* between(0, 0.5, worded);
   if (rows.length === 0) return html`<p class="quiet">${t('ledger.empty.title')}</p>`;
 
   const pockets = POCKETS.map((pocket) => t(`terms.pocket.${pocket}`));
   const totals = [figures.spent, figures.cash, figures.electronic].map(figure);
-  return table(
+  const laidOut = longTable(
     [
       ...numberAndDate,
       { label: t('ledger.detail.entry') },
@@ -59,4 +61,5 @@ export function ledgerSection(wording: Wording): Markup {
     ],
     [...rows, { total: true, cells: ['', '', t('common.total'), '', ...totals] }],
   );
+  return yield* between(0.5, 1, laidOut);
 }

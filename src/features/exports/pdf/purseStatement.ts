@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { POCKETS } from '@/core/logic/effects';
 import type { Snapshot } from '@/core/models/snapshot';
+import type { Steps } from '@/core/steps';
 import { fileName } from '@/core/text/fileName';
 import type { Formats } from '@/core/text/formats';
 import { html, renderPage, tiles } from '../html';
@@ -20,12 +21,12 @@ export interface StatementOptions {
   photos?: InlinePhotos;
 }
 
-export function purseStatement(
+export function* purseStatement(
   t: TFunction,
   formats: Formats,
   snapshot: Snapshot,
   { madeAt, photos }: StatementOptions,
-): { name: string; page: string } {
+): Steps<{ name: string; page: string }> {
   const wording = wordingFor(t, formats, snapshot);
   const { figures, money } = wording;
   const { purse, people } = snapshot;
@@ -44,7 +45,7 @@ export function purseStatement(
       ['nets', people.length > 0 && netsSection(wording)],
       ['budget', budgetSection(wording)],
       ['rounds', roundsSection(wording)],
-      ['ledger', ledgerSection(wording)],
+      ['ledger', yield* ledgerSection(wording)],
       ['counts', countsSection(wording)],
       ['proof', proofSection(wording)],
       ['receipts', photos && receiptsSection(wording, photos)],

@@ -19,7 +19,7 @@ const snapshot = aSnapshot({
 });
 
 function found(query, locale = 'en-GB') {
-  const lines = createSearch(t, formatsFor(locale), snapshot)(linesOf(snapshot), query);
+  const lines = createSearch(t, formatsFor(locale), snapshot).find(linesOf(snapshot), query);
   return Object.keys(entries)
     .filter((key) => lines.some(({ id }) => id === entries[key].id))
     .join(' ');

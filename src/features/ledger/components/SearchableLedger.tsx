@@ -35,6 +35,7 @@ export function SearchableLedger({ search, ...list }: Props): ReactNode {
           autoCorrect={false}
           maxLength={LIMITS.textLength}
           value={query}
+          onFocus={search.prepare}
           onChangeText={search.setQuery}
         />
       </View>

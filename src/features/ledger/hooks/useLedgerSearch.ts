@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerLine } from '@/core/logic/journal';
 import { filterLines, isFiltering, NO_FILTER, type LedgerFilter } from '@/core/logic/ledgerFilter';
+import { letScreenDraw, withProgress } from '@/core/steps';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { createSearch } from '../search';
@@ -12,6 +13,8 @@ export interface LedgerSearchState {
   filter: LedgerFilter;
   setFilter(filter: LedgerFilter): void;
   clear(): void;
+  /** For the moment between reaching for the search field and typing in it. */
+  prepare(): void;
   narrowed: boolean;
   /** In ledger order. They may lag behind the query, so that typing never waits for the list. */
   lines: readonly LedgerLine[];
@@ -27,13 +30,14 @@ export function useLedgerSearch(): LedgerSearchState {
 
   const search = useMemo(() => createSearch(t, formats, snapshot), [t, formats, snapshot]);
   const filtered = useMemo(() => filterLines(snapshot, filter), [snapshot, filter]);
-  const lines = useMemo(() => search(filtered, sought), [search, filtered, sought]);
+  const lines = useMemo(() => search.find(filtered, sought), [search, filtered, sought]);
 
   function clear(): void {
     setQuery('');
     setFilter(NO_FILTER);
   }
 
+  const prepare = (): void => void withProgress(search.prepare(), letScreenDraw);
   const narrowed = sought !== '' || isFiltering(filter);
-  return { query, setQuery, filter, setFilter, clear, narrowed, lines };
+  return { query, setQuery, filter, setFilter, clear, prepare, narrowed, lines };
 }
