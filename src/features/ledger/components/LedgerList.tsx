@@ -1,4 +1,4 @@
-import { use, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { PurseChromeContext } from '@/components/purse';
@@ -38,6 +38,7 @@ export function LedgerList({ lines, query, selectedId, header, empty, ...row }: 
   const { refreshControl } = use(PurseChromeContext);
   const days = useMemo(() => newestDaysFirst(lines), [lines]);
   const list = useRef<SectionList<LedgerLine, LedgerDay>>(null);
+  const [scrolled, setScrolled] = useState(false);
 
   const newestId = lines.at(-1)?.id;
   useEffect(() => {
@@ -61,8 +62,10 @@ export function LedgerList({ lines, query, selectedId, header, empty, ...row }: 
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      initialNumToRender={14}
-      windowSize={5}
+      initialNumToRender={10}
+      // At the top, where each key of a search replaces every row, few are kept out of sight.
+      windowSize={scrolled ? 7 : 2}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       stickySectionHeadersEnabled
       // Android loses track of clipped rows when the sticky headings change under a search.
       removeClippedSubviews={false}

@@ -1,15 +1,24 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { TabBar, type TabFace } from '@/components/ui';
 import { OpenPurseContext, useOpenPurse } from '@/store/openPurse';
 import { useIsWide } from '@/theme';
 
-/** A hidden tab takes in a change in the background, so that a save never waits for it. */
+// Time for a form to close.
+const CATCH_UP_AFTER_MS = 600;
+
+/** A hidden tab takes in a change a little later, so that a save never waits for it. */
 function LateWhileHidden({ children }: { children: ReactNode }): ReactNode {
   const purse = useOpenPurse();
-  const late = useDeferredValue(purse);
-  return <OpenPurseContext value={useIsFocused() ? purse : late}>{children}</OpenPurseContext>;
+  const [shown, show] = useState(purse);
+  if (useIsFocused() && shown !== purse) show(purse);
+  useEffect(() => {
+    if (shown === purse) return undefined;
+    const timer = setTimeout(() => startTransition(() => show(purse)), CATCH_UP_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [shown, purse]);
+  return <OpenPurseContext value={shown}>{children}</OpenPurseContext>;
 }
 
 export function TabNavigator({ tabs }: { tabs: readonly TabFace[] }): ReactNode {
