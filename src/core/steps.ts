@@ -4,7 +4,9 @@ export type Steps<Value> = Generator<number, Value, undefined>;
 /** Hears the part that is done. The work waits for it, which lets a screen draw. */
 export type Progress = (fraction: number) => void | Promise<void>;
 
-const SLICE = 200;
+/** Items between two pauses. */
+export const SLICE = 200;
+const DRAW_EVERY_MS = 50;
 
 export function* inSlices<Item, Value>(
   items: readonly Item[],
@@ -45,3 +47,14 @@ export async function withProgress<Value>(steps: Steps<Value>, report?: Progress
 }
 
 export const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+/** Holds work up just often enough for the screen to answer a touch, and when it is complete. */
+export function pausing(show?: (fraction: number) => void): Progress {
+  let drawnAt = performance.now();
+  return async (fraction) => {
+    if (fraction < 1 && performance.now() - drawnAt < DRAW_EVERY_MS) return;
+    show?.(fraction);
+    await letScreenDraw();
+    drawnAt = performance.now();
+  };
+}

@@ -6,6 +6,7 @@ import type { KeeperServices } from '@/core/interfaces/services';
 import { checkSnapshot } from '@/core/logic/checks';
 import type { Snapshot } from '@/core/models/snapshot';
 import { done, succeed, type Result } from '@/core/result';
+import type { Progress } from '@/core/steps';
 import { draftFiles } from './draftFiles';
 import { removePhotos, sweepPhotos, withPhotos, type Photos } from './photoFiles';
 import { stampNow } from './stamp';
@@ -20,7 +21,7 @@ export interface PurseState {
   /** The latest snapshot of any purse, open or not. */
   readPurse(purseId: string): Promise<Result<Snapshot>>;
   /** Stores a new or restored purse, in place of any with the same id, and opens it. */
-  putPurse(snapshot: Snapshot, photos?: Photos): Promise<Result>;
+  putPurse(snapshot: Snapshot, photos?: Photos, report?: Progress): Promise<Result>;
   deletePurse(purseId: string): Promise<Result>;
   /** Checks and saves an action, with the new photos that it names, all or nothing. */
   perform(purseId: string, action: Action, photos?: Photos): Promise<Result>;
@@ -68,10 +69,14 @@ export function createPurseStore(services: Needs): PurseStore {
       return saved;
     }
 
-    async function putPurse(snapshot: Snapshot, photos: Photos): Promise<Result> {
+    async function putPurse(
+      snapshot: Snapshot,
+      photos: Photos,
+      report?: Progress,
+    ): Promise<Result> {
       const checked = checkSnapshot(snapshot);
       if (!checked.ok) return checked;
-      const saved = await save(snapshot, photos, () => purses.put(snapshot));
+      const saved = await save(snapshot, photos, () => purses.put(snapshot, report));
       if (!saved.ok) return saved;
       set({ open: { purseId: snapshot.purse.id, snapshot: succeed(snapshot) } });
       await sweepPhotos(files, snapshot);
@@ -99,7 +104,7 @@ export function createPurseStore(services: Needs): PurseStore {
       loadListings: () => inTurn(async () => set({ listings: await purses.list() })),
       openPurse: (purseId) => inTurn(openPurse, purseId),
       readPurse: (purseId) => inTurn(current, purseId),
-      putPurse: (snapshot, photos = []) => inTurn(putPurse, snapshot, photos),
+      putPurse: (snapshot, photos = [], report) => inTurn(putPurse, snapshot, photos, report),
       deletePurse: (purseId) => inTurn(deletePurse, purseId),
       perform: (purseId, action, photos = []) => inTurn(perform, purseId, action, photos),
     };

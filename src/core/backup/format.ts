@@ -48,5 +48,5 @@ export type FileProblemCode =
 export type BackupProblem = Problem<ProblemCode | FileProblemCode>;
 export type BackupResult<Value = void> = Result<Value, BackupProblem['code']>;
 
-/** The part of a progress bar that the books get, ahead of the photos. */
+/** The part of a progress bar that the books get. The photos get the rest. */
 export const BOOKS_SHARE = 0.5;

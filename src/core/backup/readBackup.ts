@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { SeekableFile } from '@/core/interfaces/documents';
 import type { DeleteAccess } from '@/core/interfaces/relay';
-import { readSnapshot } from '@/core/logic/checks';
+import { readSnapshotInSteps } from '@/core/logic/checks';
 import { parseWith } from '@/core/models/parse';
 import type { Photo } from '@/core/models/receipt';
 import { photoIds, type Snapshot } from '@/core/models/snapshot';
@@ -21,7 +21,8 @@ import { readOutline } from './outline';
 import { checkPhotos, eachPhoto, locatePhotos } from './photos';
 
 const HEAD_BYTES = 64;
-const OUTLINE_SHARE = BOOKS_SHARE / 2;
+// Where the progress bar stands on the way through the books.
+const [OUTLINED, PARSED] = [BOOKS_SHARE * 0.3, BOOKS_SHARE * 0.6];
 
 const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
 
@@ -62,18 +63,19 @@ function parseEnvelope(json: Uint8Array): BackupResult<Record<string, unknown>> 
 async function check(file: SeekableFile, report?: Progress): Promise<BackupResult<Backup>> {
   const glance = await checkAtAGlance(file);
   if (!glance.ok) return glance;
-  const outline = await readOutline(file, (part) => report?.(part * OUTLINE_SHARE));
+  const outline = await readOutline(file, (part) => report?.(part * OUTLINED));
   if (!outline.ok) return outline;
   const data = parseEnvelope(outline.value.json);
   if (!data.ok) return data;
-  const snapshot = readSnapshot(data.value);
+  const reading = between(OUTLINED, PARSED, readSnapshotInSteps(data.value));
+  const snapshot = await withProgress(reading, report);
   if (!snapshot.ok) return snapshot;
   const extras = parseWith(extrasSchema, data.value);
   if (!extras.ok) return extras;
 
   const { checksums, photos: listed, ...about } = extras.value;
   const parts = Object.keys(checksums);
-  const summing = between(OUTLINE_SHARE, BOOKS_SHARE, checksumsOf(data.value, parts));
+  const summing = between(PARSED, BOOKS_SHARE, checksumsOf(data.value, parts));
   const found = await withProgress(summing, report);
   const place = parts.find((part) => found[part] !== checksums[part]);
   if (place !== undefined) return fail('altered', { place });

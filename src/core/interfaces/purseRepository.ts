@@ -1,6 +1,7 @@
 import type { Purse } from '@/core/models/purse';
 import type { Snapshot } from '@/core/models/snapshot';
 import type { Result } from '@/core/result';
+import type { Progress } from '@/core/steps';
 
 export interface PurseListing {
   id: string;
@@ -18,7 +19,7 @@ export interface PurseRepository {
   list(): Promise<Result<PurseListing[]>>;
   load(purseId: string): Promise<Result<Snapshot>>;
   /** Stores a whole purse, in place of any with the same id. */
-  put(snapshot: Snapshot): Promise<Result<PurseListing[]>>;
+  put(snapshot: Snapshot, report?: Progress): Promise<Result<PurseListing[]>>;
   /** Writes what an action changed. */
   update(before: Snapshot, after: Snapshot): Promise<Result<PurseListing[]>>;
   remove(purseId: string): Promise<Result<PurseListing[]>>;

@@ -1,10 +1,10 @@
 import type { Entry } from '@/core/models/entry';
 import { LIMITS } from '@/core/models/limits';
-import { parseWith } from '@/core/models/parse';
 import type { Person } from '@/core/models/person';
 import type { Voyage } from '@/core/models/purse';
-import { snapshotSchema, type Snapshot } from '@/core/models/snapshot';
+import { parseSnapshot, type Snapshot } from '@/core/models/snapshot';
 import { done, fail, type Result } from '@/core/result';
+import { atOnce, type Steps } from '@/core/steps';
 import { sumBy } from './arithmetic';
 import { workOutBudget } from './budget';
 import { countDays } from './days';
@@ -128,9 +128,11 @@ const CHECKS: Check[] = [
 export const checkSnapshot: Check = (snapshot) => checkEach(CHECKS, (check) => check(snapshot));
 
 /** The one way from outside data to a snapshot. */
-export function readSnapshot(data: unknown): Result<Snapshot> {
-  const parsed = parseWith(snapshotSchema, data);
+export function* readSnapshotInSteps(data: unknown): Steps<Result<Snapshot>> {
+  const parsed = yield* parseSnapshot(data);
   if (!parsed.ok) return parsed;
   const checked = checkSnapshot(parsed.value);
   return checked.ok ? parsed : checked;
 }
+
+export const readSnapshot = (data: unknown): Result<Snapshot> => atOnce(readSnapshotInSteps(data));

@@ -14,10 +14,11 @@ const FLAWS: Partial<Record<z.core.$ZodIssueCode, Flaw>> = {
 export function parseWith<Schema extends z.ZodType>(
   schema: Schema,
   data: unknown,
+  within: readonly PropertyKey[] = [],
 ): Result<z.output<Schema>, 'invalidData'> {
   const parsed = schema.safeParse(data);
   if (parsed.success) return succeed(parsed.data);
   const [issue] = parsed.error.issues;
   const flaw = (issue && FLAWS[issue.code]) ?? 'notAllowed';
-  return fail('invalidData', { place: issue?.path.join('.') ?? '', flaw });
+  return fail('invalidData', { place: within.concat(issue?.path ?? []).join('.'), flaw });
 }

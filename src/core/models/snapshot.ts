@@ -1,9 +1,12 @@
 import * as z from 'zod';
+import { succeed, type Result } from '@/core/result';
+import { SLICE, type Steps } from '@/core/steps';
 import { budgetSchema } from './budget';
 import { entrySchema, strikeSchema } from './entry';
 import { inboundSchema } from './inbound';
 import { LIMITS } from './limits';
 import { noteSchema } from './note';
+import { parseWith } from './parse';
 import { personSchema } from './person';
 import { orNull } from './primitives';
 import { purseSchema, type Purse } from './purse';
@@ -17,23 +20,36 @@ function listOf<Item extends z.ZodType>(item: Item, limit: number): z.ZodType<z.
     .pipe(z.array(item));
 }
 
-// Nearly four times as quick. Where a page may not make code, zod keeps its usual parser.
-const compiledEntrySchema = z.lazy(() => z.compile(entrySchema));
-
 /** A whole purse: what the device stores, a backup holds and the crew receives. */
-export const snapshotSchema = z.object({
+const snapshotSchema = z.object({
   purse: purseSchema,
   /** In crew order. */
   people: listOf(personSchema, LIMITS.people),
   budget: orNull(budgetSchema),
   /** In order of recording. */
-  entries: listOf(compiledEntrySchema, LIMITS.entries),
+  entries: listOf(entrySchema, LIMITS.entries),
   strikes: listOf(strikeSchema, LIMITS.entries),
   notes: listOf(noteSchema, LIMITS.notes).default([]),
   receipts: listOf(receiptSchema, LIMITS.entries).default([]),
   inbound: listOf(inboundSchema, LIMITS.inbound).default([]),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
+
+const butEntriesSchema = snapshotSchema.extend({ entries: listOf(z.unknown(), LIMITS.entries) });
+// Nearly four times as quick. Where a page may not make code, zod keeps its usual parser.
+const compiledEntrySchema = z.lazy(() => z.compile(entrySchema));
+
+export function* parseSnapshot(data: unknown): Steps<Result<Snapshot>> {
+  const rest = parseWith(butEntriesSchema, data);
+  if (!rest.ok) return rest;
+  const entries: Snapshot['entries'] = [];
+  for (const unread of rest.value.entries) {
+    const entry = parseWith(compiledEntrySchema, unread, ['entries', entries.length]);
+    if (!entry.ok) return entry;
+    if (entries.push(entry.value) % SLICE === 0) yield entries.length / rest.value.entries.length;
+  }
+  return succeed({ ...rest.value, entries });
+}
 
 export function emptySnapshot(purse: Purse): Snapshot {
   return {

@@ -1,9 +1,10 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod';
-import { readSnapshot } from '@/core/logic/checks';
+import { readSnapshotInSteps } from '@/core/logic/checks';
 import { LIMITS } from '@/core/models/limits';
 import type { Snapshot } from '@/core/models/snapshot';
 import { fail, succeed, type Result } from '@/core/result';
+import { pausing, withProgress } from '@/core/steps';
 import { CAPS } from './caps';
 import type { RandomBytes } from './code';
 import { deflate, inflate } from './compression';
@@ -55,7 +56,7 @@ export async function openLedger(
     .then((json) => contentSchema.parse(JSON.parse(new TextDecoder().decode(json))))
     .catch(() => null);
   if (!content) return fail('cannotOpen');
-  const snapshot = readSnapshot(content.snapshot);
+  const snapshot = await withProgress(readSnapshotInSteps(content.snapshot), pausing());
   return snapshot.ok ? succeed({ ...content, snapshot: snapshot.value }) : fail('cannotOpen');
 }
 

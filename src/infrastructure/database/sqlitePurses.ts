@@ -1,8 +1,9 @@
 import type { PurseListing, PurseRepository } from '@/core/interfaces/purseRepository';
-import { readSnapshot } from '@/core/logic/checks';
+import { readSnapshotInSteps } from '@/core/logic/checks';
 import { purseSchema } from '@/core/models/purse';
 import { emptySnapshot, type Snapshot } from '@/core/models/snapshot';
 import { fail, succeed, type Result } from '@/core/result';
+import { pausing, withProgress, type Progress } from '@/core/steps';
 import type { Database, Sql } from './connection';
 import { jsonObjectOf, SELECT_LISTS, TABLES, writeChanges } from './tables';
 
@@ -38,7 +39,7 @@ async function load(sql: Sql, purseId: string): Promise<Result<Snapshot>> {
     Object.entries(row).map(([name, json]) => [name, JSON.parse(json) as object[]]),
   );
   const budget = stored.budgets?.[0] && { ...stored.budgets[0], lines: stored.budget_lines };
-  const snapshot = readSnapshot({ ...stored, budget });
+  const snapshot = await withProgress(readSnapshotInSteps({ ...stored, budget }), pausing());
   if (snapshot.ok) return snapshot;
   const { code, values } = snapshot.problem;
   return fail('purseDamaged', { place: values?.place ?? code });
@@ -54,6 +55,7 @@ async function write(
   before: Snapshot,
   after: Snapshot,
   revision: number,
+  report?: Progress,
 ): Promise<Result<PurseListing[]>> {
   const { id, name, currency, startDate, endDate, createdAt } = after.purse;
   await sql.runAsync(
@@ -63,7 +65,9 @@ async function write(
      SET name = ?2, currency = ?3, start_date = ?4, end_date = ?5, revision = ?7`,
     [id, name, currency, startDate, endDate, createdAt, revision],
   );
-  for (const table of TABLES) await writeChanges(sql, table, before, after);
+  for (const table of TABLES) {
+    await writeChanges(sql, table, before, after, table.name === 'entries' ? report : undefined);
+  }
   return list(sql);
 }
 
@@ -74,11 +78,11 @@ export function createSqlitePurses({ transaction }: Database): PurseRepository {
   return {
     list: () => transaction(list),
     load: (purseId) => transaction((sql) => load(sql, purseId)),
-    put: (snapshot) =>
+    put: (snapshot, report) =>
       transaction(async (sql) => {
         const revision = (await revisionOf(sql, snapshot.purse.id)) ?? 0;
         await erase(sql, snapshot.purse.id);
-        return write(sql, emptySnapshot(snapshot.purse), snapshot, revision + 1);
+        return write(sql, emptySnapshot(snapshot.purse), snapshot, revision + 1, report);
       }),
     update: (before, after) =>
       transaction(async (sql) => {

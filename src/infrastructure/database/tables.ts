@@ -5,6 +5,7 @@ import { noteSchema } from '@/core/models/note';
 import { personSchema } from '@/core/models/person';
 import { receiptSchema } from '@/core/models/receipt';
 import type { Snapshot } from '@/core/models/snapshot';
+import type { Progress } from '@/core/steps';
 import type { Sql } from './connection';
 
 /** A list within a purse. Each field of its model is a column of the same name in snake case. */
@@ -65,12 +66,15 @@ export const SELECT_LISTS = TABLES.map(
       )) AS ${name}`,
 ).join(', ');
 
+const ROWS_AT_ONCE = 1000;
+
 /** Rewrites a list from its first changed row on. For the ledger, that is an append. */
 export async function writeChanges(
   sql: Sql,
   { name, fields, rowsOf }: Table,
   before: Snapshot,
   after: Snapshot,
+  report?: Progress,
 ): Promise<void> {
   const [oldRows, newRows] = [rowsOf(before), rowsOf(after)];
   if (oldRows === newRows) return;
@@ -81,12 +85,13 @@ export async function writeChanges(
   if (kept < oldRows.length) {
     await sql.runAsync(`DELETE FROM ${name} WHERE purse_id = ? AND position >= ?`, [purseId, kept]);
   }
-  if (kept < newRows.length) {
+  for (let from = kept; from < newRows.length; from += ROWS_AT_ONCE) {
+    await report?.(from / newRows.length);
     await sql.runAsync(
       `INSERT INTO ${name} (purse_id, position, ${fields.map(columnOf).join(', ')})
        SELECT ?, ? + key, ${fields.map((field) => `value ->> '${field}'`).join(', ')}
        FROM json_each(?)`,
-      [purseId, kept, JSON.stringify(newRows.slice(kept))],
+      [purseId, from, JSON.stringify(newRows.slice(from, from + ROWS_AT_ONCE))],
     );
   }
 }

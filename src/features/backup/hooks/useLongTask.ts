@@ -1,7 +1,5 @@
 import { useRef, useState } from 'react';
-import { letScreenDraw, type Progress } from '@/core/steps';
-
-const DRAW_EVERY_MS = 50;
+import { letScreenDraw, pausing, type Progress } from '@/core/steps';
 
 export interface LongTask {
   /** From 0 to 1, and null when nothing is running. */
@@ -18,16 +16,9 @@ export function useLongTask(): LongTask {
   const run: LongTask['run'] = async (task) => {
     if (running.current) return;
     running.current = true;
-    let drawnAt = -Infinity;
-    async function report(reached: number): Promise<void> {
-      if (reached < 1 && performance.now() - drawnAt < DRAW_EVERY_MS) return;
-      setFraction(reached);
-      await letScreenDraw();
-      drawnAt = performance.now();
-    }
-
-    await report(0);
-    await task(report).finally(() => {
+    setFraction(0);
+    await letScreenDraw();
+    await task(pausing(setFraction)).finally(() => {
       running.current = false;
       setFraction(null);
     });

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSaving } from '@/components/form';
 import type { Progress } from '@/core/steps';
+import { BOOKS_SHARE } from '@/core/backup/format';
 import { recordBackup } from '@/core/backup/lastBackup';
 import type { Backup } from '@/core/backup/readBackup';
 import type { Problem, Result } from '@/core/result';
@@ -29,7 +30,9 @@ export function useRestore(backup: Backup): Restoring {
   const { snapshot } = backup;
 
   async function store(report: Progress): Promise<Result> {
-    const stored = await putPurse(snapshot, backup.photos(report));
+    const booksShare = backup.photoCount > 0 ? BOOKS_SHARE : 1;
+    const photos = backup.photos((part) => report(part * (1 - booksShare)));
+    const stored = await putPurse(snapshot, photos, (part) => report(1 - booksShare * (1 - part)));
     if (!stored.ok) return stored;
     await noteRestored(snapshot.purse.id, backup.sharing);
     await recordBackup(settings, snapshot, backup.exportedAt);

@@ -56,3 +56,20 @@ test.each([
 ])('the amount "%s" in %s finds: %s', (query, locale, expected) => {
   expect(found(query, locale)).toBe(expected);
 });
+
+test('a search follows a new name, a new strike and a new entry', () => {
+  const count = (query, changes) => {
+    const changed = { ...snapshot, ...changes };
+    return createSearch(t, formatsFor('en-GB'), changed).find(linesOf(changed), query).length;
+  };
+  const later = {
+    kaja: { people: [{ ...snapshot.people[0], name: 'Kaja' }] },
+    twice: { strikes: [aStrike(entries.marina, 'Twice'), aStrike(entries.diesel, 'Twice')] },
+  };
+  for (const [query, changes] of Object.entries(later)) {
+    expect([count(query, {}), count(query, changes)]).toEqual([0, 2]);
+  }
+  const ferry = { ...snapshot.entries[0], id: 'new', description: 'Ferry' };
+  expect(count('ferry', {})).toBe(0);
+  expect(count('ferry', { entries: [...snapshot.entries, ferry] })).toBe(1);
+});

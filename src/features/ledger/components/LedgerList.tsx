@@ -1,4 +1,12 @@
-import { use, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { PurseChromeContext } from '@/components/purse';

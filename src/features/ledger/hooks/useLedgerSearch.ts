@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerLine } from '@/core/logic/journal';
 import { filterLines, isFiltering, NO_FILTER, type LedgerFilter } from '@/core/logic/ledgerFilter';
-import { letScreenDraw, withProgress } from '@/core/steps';
+import { pausing, withProgress } from '@/core/steps';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { createSearch } from '../search';
@@ -37,7 +37,7 @@ export function useLedgerSearch(): LedgerSearchState {
     setFilter(NO_FILTER);
   }
 
-  const prepare = (): void => void withProgress(search.prepare(), letScreenDraw);
+  const prepare = (): void => void withProgress(search.prepare(), pausing());
   const narrowed = sought !== '' || isFiltering(filter);
   return { query, setQuery, filter, setFilter, clear, prepare, narrowed, lines };
 }

@@ -93,3 +93,15 @@ test('a first launch that fails is tried again on the same connection', async ()
   expect(unwrap(await purses.list())).toEqual([]);
   expect(open).toHaveBeenCalledTimes(1);
 });
+
+test('a long ledger is stored in parts, with progress, and all or nothing', async () => {
+  const long = randomVoyage({ seed: 2, entries: 2500 });
+  const purses = pursesOn(openNodeSql());
+  const heard = [];
+  unwrap(await purses.put(long, (fraction) => void heard.push(fraction)));
+  expect(heard).toEqual([0, 0.4, 0.8]);
+
+  const endsWithATwin = { ...long, entries: [...long.entries, long.entries[0]] };
+  expect((await purses.put(endsWithATwin)).ok).toBe(false);
+  expect(unwrap(await purses.load(long.purse.id))).toEqual(long);
+});
