@@ -77,8 +77,8 @@ test('a negative round lowers what is owed, and can be corrected', async ({ user
   await user.type('Amount per share', '50');
   await user.tap('Wrong amount');
   await user.tap('Save');
-  await user.sees('Saved');
-  await user.page.goto(user.page.url().replace(/(purse\/[^/]+).*/, '$1/crew'));
+  await user.isOn('Round');
+  await user.tap('Back');
   await user.sees('Budget change · 8 Jun');
   await expect(user.byId('person-Ana')).toContainText('Round due €450.00');
 });
