@@ -1,4 +1,6 @@
+import { workedVoyage } from '../test/voyages';
 import { expect, test } from './support/app';
+import { openPurse } from './support/backup';
 
 test('an error goes when another field mends it, and leaving asks first', async ({
   page,
@@ -21,4 +23,27 @@ test('an error goes when another field mends it, and leaving asks first', async 
   await user.tap('Back');
   await user.tap('Discard');
   await user.sees('No purses yet');
+});
+
+test('the browser’s Back and reload ask before losing input, and Enter saves', async ({
+  page,
+  context,
+  user,
+}) => {
+  await openPurse(user, workedVoyage('cash-first').backup);
+  await user.tap('Move money');
+  await user.type('Amount', '5');
+
+  // page.goBack would wait for a navigation that must not happen.
+  const browser = await context.newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await user.tap('Keep editing');
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+
+  await user.field('Amount').press('Enter');
+  await expect(user.byId('cash')).toHaveText('€105.00');
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQuestion, type Ask } from '@/components/ui';
 import { requiredContext } from '@/store/requiredContext';
+import { useBrowserExitGuard } from './browserHabits';
 
 const [AskContext, useAsk] = requiredContext<Ask>('the discard question');
 
@@ -24,6 +25,7 @@ export function useDiscardGuard(unsaved: boolean, onDiscard?: () => void): void 
   const navigation = useNavigation();
   const ask = useAsk();
 
+  useBrowserExitGuard(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
     const discard = await ask({
       title: t('common.discard.title'),

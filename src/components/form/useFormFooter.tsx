@@ -3,6 +3,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@/components/ui';
 import type { Result } from '@/core/result';
+import { useEnterKey } from './browserHabits';
 import { ProblemBanner } from './ProblemBanner';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useSaving } from './useSaving';
@@ -37,6 +38,7 @@ export function useFormFooter<Typed extends FieldValues, Values>(
   const submit = form.handleSubmit(async (values) => {
     if (onSave && (await save(() => onSave(values), confirmation))) setSaved(true);
   });
+  useEnterKey(() => void submit());
 
   return (
     <>
