@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -5,9 +7,17 @@ const config = getDefaultConfig(__dirname);
 // SQLite for the browser, and the sample's receipts.
 config.resolver.assetExts.push('wasm', 'receipt');
 
-// A module runs when it is first used, not when the app starts.
+// A module runs when it is first used, not when the app starts. Each use of an import then costs a
+// call to require, which the inner loops of these files cannot afford.
+const logic = join(__dirname, 'src/core/logic');
+const withInnerLoops = [
+  require.resolve('@noble/ciphers/chacha.js'),
+  require.resolve('@noble/hashes/scrypt.js'),
+  ...readdirSync(logic).map((file) => join(logic, file)),
+];
+const blockList = Object.fromEntries(withInnerLoops.map((file) => [file, true]));
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 // Public settings are inlined when a file is transformed, so each set of them needs its own cache.

@@ -1,4 +1,5 @@
 import { adler32, checksumsOf } from '../backup/checksum';
+import { encodeJson } from '../encodeJson';
 import { atOnce, between, mapInSteps, withProgress } from '../steps';
 
 const numbers = (length) => Array.from({ length }, (_, index) => index);
@@ -10,6 +11,9 @@ test.each([0, 1, 200, 201, 1000])('%i items give the same in steps as at once', 
   const list = numbers(count).map((amount) => ({ amount, name: 'Šibenik' }));
   const whole = adler32(new TextEncoder().encode(JSON.stringify(list)));
   expect(atOnce(checksumsOf({ list }, ['list']))).toEqual({ list: whole });
+
+  const data = { 'a"b': null, gone: undefined, within: { list, empty: {} } };
+  expect(Buffer.concat(atOnce(encodeJson(data))).toString()).toBe(JSON.stringify(data));
 });
 
 test('work waits at each pause, and reports its place in a longer task', async () => {

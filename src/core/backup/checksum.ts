@@ -1,12 +1,14 @@
+import { encodeJson } from '@/core/encodeJson';
 import { sumBy } from '@/core/logic/arithmetic';
-import { between, inSlices, type Steps } from '@/core/steps';
+import { between, type Steps } from '@/core/steps';
 
 const ADLER_PRIME = 65521;
+const OF_NO_BYTES = 1;
 // Short enough for both sums to stay exact between reductions.
 const RUN_LENGTH = 65536;
 
 /** Finds accidental damage. A cryptographic hash is too slow on a phone's engine for photos. */
-export function adler32(bytes: Uint8Array, ofEarlierBytes = 1): number {
+export function adler32(bytes: Uint8Array, ofEarlierBytes = OF_NO_BYTES): number {
   let low = ofEarlierBytes % 65536;
   let high = Math.floor(ofEarlierBytes / 65536);
   for (let start = 0; start < bytes.length; start += RUN_LENGTH) {
@@ -29,15 +31,8 @@ function withSortedKeys(_key: string, value: unknown): unknown {
 }
 
 function* checksumOf(data: unknown): Steps<number> {
-  let sum: number | undefined;
-  const add = (text: string): number => (sum = adler32(new TextEncoder().encode(text), sum));
-  if (!Array.isArray(data)) return add(JSON.stringify(data ?? null, withSortedKeys));
-
-  add('[');
-  yield* inSlices(data, (slice, start) =>
-    add((start > 0 ? ',' : '') + JSON.stringify(slice, withSortedKeys).slice(1, -1)),
-  );
-  return add(']');
+  const pieces = yield* encodeJson(data ?? null, withSortedKeys);
+  return pieces.reduce((sum, piece) => adler32(piece, sum), OF_NO_BYTES);
 }
 
 /** By part. The same for any indentation, escaping or order of keys in the file that held them. */

@@ -1,4 +1,6 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
+import { encodeJson } from '@/core/encodeJson';
 import type { DeleteAccess } from '@/core/interfaces/relay';
 import { photoIds, type Snapshot } from '@/core/models/snapshot';
 import { deleteAccessSchema } from '@/core/sharing/keys';
@@ -34,8 +36,8 @@ export async function* writeBackup(
   report?: Progress,
 ): AsyncGenerator<Uint8Array> {
   let size = 0;
-  function piece(text: string, limit: BackupTooLarge['part']): Uint8Array {
-    const bytes = new TextEncoder().encode(text);
+  function piece(content: string | Uint8Array, limit: BackupTooLarge['part']): Uint8Array {
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     size += bytes.length;
     if (size > BACKUP_LIMITS[limit] * MEGABYTE) throw new BackupTooLarge(limit);
     return bytes;
@@ -45,11 +47,14 @@ export async function* writeBackup(
   const parts = { ...snapshot, sharing: sharing && deleteAccessSchema.parse(sharing) };
   const ids = [...photoIds(snapshot)];
   const booksShare = ids.length > 0 ? BOOKS_SHARE : 1;
-  const summing = between(0, booksShare, checksumsOf(parts, Object.keys(parts)));
+  const summed = booksShare * 0.7;
+  const summing = between(0, summed, checksumsOf(parts, Object.keys(parts)));
   const checksums = await withProgress(summing, report);
   const envelope = { format: BACKUP_FORMAT, formatVersion: BACKUP_VERSION, appVersion, exportedAt };
-  const books = JSON.stringify({ ...envelope, ...parts, checksums });
-  yield piece(`${books.slice(0, -1)},"photos":[`, 'books');
+  const encoding = between(summed, summed, encodeJson({ ...envelope, ...parts, checksums }));
+  const books = concatBytes(...(await withProgress(encoding, report)));
+  yield piece(books.subarray(0, -1), 'books');
+  yield piece(',"photos":[', 'books');
 
   for (const [index, id] of ids.entries()) {
     const bytes = await loadPhoto(id);

@@ -1,5 +1,6 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod';
+import { encodeJson } from '@/core/encodeJson';
 import { readSnapshotInSteps } from '@/core/logic/checks';
 import { LIMITS } from '@/core/models/limits';
 import type { Snapshot } from '@/core/models/snapshot';
@@ -37,7 +38,7 @@ export async function sealLedger(
 ): Promise<Result<Uint8Array, 'tooLarge'>> {
   // Inbound items are the bookkeeper's own post, not part of the ledger.
   const shared: SharedLedger = { snapshot: { ...snapshot, inbound: [] }, skippedReceiptIds };
-  const json = utf8ToBytes(JSON.stringify(shared));
+  const json = concatBytes(...(await withProgress(encodeJson(shared), pausing())));
   if (json.length > CAPS.inflatedLedger) return fail('tooLarge');
   const sealed = sealEnvelope(keys, ledgerSubject(version), await deflate(json), randomBytes);
   return sealed.length > CAPS.ledger ? fail('tooLarge') : succeed(sealed);

@@ -53,6 +53,8 @@ export function connectDatabase(open: () => Promise<Sql>): Database {
     // On Android a second handle shares the first one's connection, and closes when that is collected.
     opened ??= await open();
     await opened.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    // Up to 32 MB, so that a long ledger's indexes are not written out again and again in a restore.
+    await opened.execAsync('PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;');
     return atomically(opened, migrate);
   }
 
