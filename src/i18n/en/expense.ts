@@ -67,29 +67,4 @@ export const expense = {
       hint: 'A returned deposit or a shop refund. It lowers the cost for the same people.',
     },
   },
-  deadEnd: {
-    back: 'Go back',
-    missing: { title: 'Entry not found', message: 'This purse holds no such entry.' },
-    struck: {
-      title: 'This entry is struck',
-      message: 'It no longer counts. If it was corrected, use the entry that replaced it.',
-    },
-    orphaned: {
-      title: 'Its expense is struck',
-      message: 'A reimbursement that outlived its expense can be struck, but not corrected.',
-    },
-    handled: {
-      title: 'Already dealt with',
-      message: 'This received expense has been added, linked or dismissed.',
-    },
-    paidByPurse: { title: 'Nobody to reimburse', message: 'The purse itself paid this expense.' },
-    reimbursement: {
-      title: 'Reimbursed in full',
-      message: 'Nothing of this expense is still unpaid.',
-    },
-    moneyBack: {
-      title: 'All of it came back',
-      message: 'Money back cannot be more than the expense.',
-    },
-  },
 };

@@ -1,6 +1,5 @@
 export const ledger = {
   today: 'Today, {{date}}',
-  open: 'Open the ledger',
   search: 'Search by text or amount',
   filter: { kind: 'Kind', person: 'Person', all: 'All', chosen: '{{label}}: {{chosen}}' },
   found: {
@@ -27,8 +26,31 @@ export const ledger = {
       action: 'Record the first expense',
     },
   },
-  missing: { title: 'No such entry', message: 'This entry is not in this purse’s ledger.' },
-  alreadyStruck: { title: 'Already struck', message: 'An entry can be struck only once.' },
+  deadEnd: {
+    back: 'Go back',
+    missing: { title: 'Entry not found', message: 'This purse holds no such entry.' },
+    struck: {
+      title: 'This entry is struck',
+      message: 'It no longer counts. If it was corrected, use the entry that replaced it.',
+    },
+    orphaned: {
+      title: 'Its expense is struck',
+      message: 'A reimbursement that outlived its expense can be struck, but not corrected.',
+    },
+    handled: {
+      title: 'Already dealt with',
+      message: 'This received expense has been added, linked or dismissed.',
+    },
+    paidByPurse: { title: 'Nobody to reimburse', message: 'The purse itself paid this expense.' },
+    reimbursement: {
+      title: 'Reimbursed in full',
+      message: 'Nothing of this expense is still unpaid.',
+    },
+    moneyBack: {
+      title: 'All of it came back',
+      message: 'Money back cannot be more than the expense.',
+    },
+  },
   detail: {
     entry: 'Entry',
     note: 'Note',

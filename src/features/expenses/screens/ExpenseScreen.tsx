@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PurseScreen } from '@/components/purse';
 import { EmptyState } from '@/components/ui';
 import { useOpenPurse } from '@/store/openPurse';
-import { DeadEnd } from '../components/DeadEnd';
+import { DeadEnd } from '@/features/ledger/components/DeadEnd';
 import { ExpenseForm } from '../components/ExpenseForm';
 import { slotOf } from '../expenseDrafts';
 import type { ExpenseOrigin } from '../expenseForm';

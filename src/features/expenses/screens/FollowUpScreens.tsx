@@ -7,7 +7,7 @@ import type { Expense } from '@/core/models/entry';
 import type { Snapshot } from '@/core/models/snapshot';
 import { fail, type Result } from '@/core/result';
 import { useOpenPurse } from '@/store/openPurse';
-import { DeadEnd, type DeadEndCause } from '../components/DeadEnd';
+import { DeadEnd, type DeadEndCause } from '@/features/ledger/components/DeadEnd';
 import { FollowUpForm } from '../components/FollowUpForm';
 import { findStandingExpense } from '../findOrigin';
 

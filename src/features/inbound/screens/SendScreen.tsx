@@ -10,7 +10,7 @@ import { toSentExpense } from '@/core/exchange/matching';
 import { findReceipt } from '@/core/logic/ledger';
 import type { Expense } from '@/core/models/entry';
 import { fileName } from '@/core/text/fileName';
-import { DeadEnd } from '@/features/expenses/components/DeadEnd';
+import { DeadEnd } from '@/features/ledger/components/DeadEnd';
 import { ExpenseCard } from '@/features/expenses/components/ExpenseCard';
 import { findStandingExpense } from '@/features/expenses/findOrigin';
 import { PhotoTrouble } from '@/features/receipts/components/PhotoTrouble';

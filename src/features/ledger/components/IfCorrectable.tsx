@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { findEntryOf, strikesOf } from '@/core/logic/ledger';
 import type { EntryKind } from '@/core/models/entry';
-import { NoSuchEntry } from './NoSuchEntry';
+import { DeadEnd } from './DeadEnd';
 import { useOpenPurse } from '@/store/openPurse';
 
 interface Props {
@@ -16,6 +16,6 @@ export function IfCorrectable({ kind, children }: Props): ReactNode {
   // As the form opened, because saving it strikes the entry.
   const [snapshot] = useState(useOpenPurse().snapshot);
   if (corrects === undefined) return children;
-  if (!findEntryOf(snapshot, kind, corrects)) return <NoSuchEntry />;
-  return strikesOf(snapshot).has(corrects) ? <NoSuchEntry why="alreadyStruck" /> : children;
+  if (!findEntryOf(snapshot, kind, corrects)) return <DeadEnd cause="missing" />;
+  return strikesOf(snapshot).has(corrects) ? <DeadEnd cause="struck" /> : children;
 }

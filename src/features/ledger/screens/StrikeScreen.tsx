@@ -11,7 +11,7 @@ import type { Entry } from '@/core/models/entry';
 import { goBack } from '@/navigation/goBack';
 import { useFigures, useOpenPurse } from '@/store/openPurse';
 import { EntryRow } from '../components/EntryRow';
-import { NoSuchEntry } from '../components/NoSuchEntry';
+import { DeadEnd } from '../components/DeadEnd';
 import { useKeepReimbursementQuestion } from '../hooks/useKeepReimbursementQuestion';
 
 function StrikeForm({ entry }: { entry: Entry }): ReactNode {
@@ -24,7 +24,7 @@ function StrikeForm({ entry }: { entry: Entry }): ReactNode {
 
   // Judged once, because this form's own save strikes the entry while it is still showing.
   const [struckBefore] = useState(strikesOf(snapshot).has(entry.id));
-  if (struckBefore) return <NoSuchEntry why="alreadyStruck" />;
+  if (struckBefore) return <DeadEnd cause="struck" />;
 
   return (
     <PurseForm
@@ -59,5 +59,5 @@ function StrikeForm({ entry }: { entry: Entry }): ReactNode {
 export function StrikeScreen(): ReactNode {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const entry = findEntry(useOpenPurse().snapshot, entryId);
-  return entry ? <StrikeForm key={entry.id} entry={entry} /> : <NoSuchEntry />;
+  return entry ? <StrikeForm key={entry.id} entry={entry} /> : <DeadEnd cause="missing" />;
 }

@@ -9,17 +9,17 @@ export type DeadEndCause =
   'missing' | 'struck' | 'orphaned' | 'handled' | 'paidByPurse' | 'reimbursement' | 'moneyBack';
 
 /** Stands in for a screen whose address names an entry that it cannot work on. */
-export function DeadEnd({ title, cause }: { title: string; cause: DeadEndCause }): ReactNode {
+export function DeadEnd({ title, cause }: { title?: string; cause: DeadEndCause }): ReactNode {
   const { t } = useTranslation();
   const { paths } = useOpenPurse();
   return (
-    <PurseScreen title={title}>
+    <PurseScreen title={title ?? t('ledger.detail.entry')}>
       <EmptyState
         icon="receipt-outline"
         tone="muted"
-        title={t(`expense.deadEnd.${cause}.title`)}
-        message={t(`expense.deadEnd.${cause}.message`)}
-        action={{ label: t('expense.deadEnd.back'), onPress: () => goBack(paths.home) }}
+        title={t(`ledger.deadEnd.${cause}.title`)}
+        message={t(`ledger.deadEnd.${cause}.message`)}
+        action={{ label: t('ledger.deadEnd.back'), onPress: () => goBack(paths.home) }}
       />
     </PurseScreen>
   );
