@@ -7,7 +7,9 @@ test.beforeEach(({ page }) => page.clock.setFixedTime('2026-06-10T10:00:00Z'));
 
 const [ana, ben] = [aPerson('Ana'), aPerson('Ben')];
 
-test('acceptance 3 and 4: half a share owes half, and a late joiner nothing', async ({ user }) => {
+test('acceptance 3: half a share owes half; acceptance 4: a late joiner owes nothing', async ({
+  user,
+}) => {
   await openPurse(user, aSnapshot());
   await addPeople(user, ['Ana', 'Pia']);
   await addPeople(user, ['Tom'], { joins: '2026-06-09' });

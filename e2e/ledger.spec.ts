@@ -166,14 +166,15 @@ test('an expense shows its receipt, and leads on to what can follow it', async (
   }
 });
 
-test('an unknown entry leads back to the ledger, and an empty one to the next step', async ({
+test('an unknown entry has a way back, and an empty ledger leads to the next step', async ({
   page,
   user,
 }) => {
   const snapshot = aSnapshot();
   await openPurse(user, snapshot);
   await page.goto(`/purse/${snapshot.purse.id}/entry/nothing`);
-  await user.tap('Open the ledger');
+  await user.tap('Go back');
+  await user.tab('Ledger');
   await user.sees('Nothing in the ledger yet');
   await user.tap('Add the crew');
   await expect(page).toHaveURL(/add-people$/);
