@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import type { Action } from '@/core/actions/action';
 import { figuresOf, type Figures } from '@/core/logic/figures';
 import type { Snapshot } from '@/core/models/snapshot';
@@ -17,7 +18,16 @@ export interface OpenPurse {
   perform?(action: Action, photos?: Photos): Promise<Result>;
 }
 
-export const [OpenPurseContext, useOpenPurse] = requiredContext<OpenPurse>('an open purse');
+/**
+ * The purse as one tab shows it. Providing the same context again would not do: React still runs
+ * every component below it when the outer value changes.
+ */
+export const TabPurseContext = createContext<OpenPurse | null>(null);
+
+export const [OpenPurseContext, useOpenPurse] = requiredContext<OpenPurse>(
+  'an open purse',
+  TabPurseContext,
+);
 
 export function useFigures(): Figures {
   return figuresOf(useOpenPurse().snapshot);

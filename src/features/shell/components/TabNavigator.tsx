@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { TabBar, type TabFace } from '@/components/ui';
-import { OpenPurseContext, useOpenPurse } from '@/store/openPurse';
+import { TabPurseContext, useOpenPurse } from '@/store/openPurse';
 import { useIsWide } from '@/theme';
 
 // Time for a form to close.
@@ -18,7 +18,7 @@ function LateWhileHidden({ children }: { children: ReactNode }): ReactNode {
     const timer = setTimeout(() => startTransition(() => show(purse)), CATCH_UP_AFTER_MS);
     return () => clearTimeout(timer);
   }, [shown, purse]);
-  return <OpenPurseContext value={shown}>{children}</OpenPurseContext>;
+  return <TabPurseContext value={shown}>{children}</TabPurseContext>;
 }
 
 export function TabNavigator({ tabs }: { tabs: readonly TabFace[] }): ReactNode {
