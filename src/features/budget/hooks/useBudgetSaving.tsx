@@ -25,6 +25,14 @@ interface BudgetSaving {
   messages: ReactNode;
 }
 
+/** On its own, because the guard hears of all navigation, which must not redraw the worksheet. */
+function DiscardGuard({ unsaved }: { unsaved: boolean }): null {
+  // Deleting the purse closes it, and then there is nothing left to ask about.
+  const closed = usePurses(({ open }) => open === null);
+  useDiscardGuard(unsaved && !closed);
+  return null;
+}
+
 export function useBudgetSaving({ form, showAsSaved }: LiveWorksheet): BudgetSaving {
   const { t } = useTranslation();
   const { snapshot, perform } = useOpenPurse();
@@ -34,9 +42,6 @@ export function useBudgetSaving({ form, showAsSaved }: LiveWorksheet): BudgetSav
   const { ask, dialog } = useQuestion();
   const { isDirty, errors } = useFormState({ control: form.control });
   const unsaved = isDirty && !!perform;
-  // Deleting the purse closes it, and then there is nothing left to ask about.
-  const closed = usePurses(({ open }) => open === null);
-  useDiscardGuard(unsaved && !closed);
 
   function accepts(round: BudgetRound): Promise<boolean | null> {
     const { action, ...words } = wordsFor(round);
@@ -66,6 +71,7 @@ export function useBudgetSaving({ form, showAsSaved }: LiveWorksheet): BudgetSav
     unsaved,
     messages: (
       <>
+        <DiscardGuard unsaved={unsaved} />
         <ProblemBanner problem={problem} />
         {Object.keys(errors).length > 0 && (
           <Text variant="small" tone="danger" align="center">
