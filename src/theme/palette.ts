@@ -23,7 +23,7 @@ export type Palette = typeof light;
 const dark: Palette = {
   page: '#16162a',
   card: '#1a2546',
-  sunken: '#101729',
+  sunken: '#252c4b',
   line: '#2c3558',
   outline: '#727aa0',
   scrim: 'rgba(4, 4, 12, 0.72)',

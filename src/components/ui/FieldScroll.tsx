@@ -37,6 +37,8 @@ export function FieldScroll(props: ScrollViewProps): ReactNode {
     <ScrollView
       ref={list}
       keyboardShouldPersistTaps="handled"
+      // So that a keyboard can scroll a page that has no control on it.
+      tabIndex={Platform.select({ web: 0 })}
       {...(Platform.OS === 'ios' && onIos)}
       {...props}
     />

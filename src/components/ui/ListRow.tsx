@@ -5,6 +5,9 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
+// Beside an amount on a small phone, such a word would break in the middle.
+const LONG_WORD = /[^\s-]{13}/;
+
 interface Props {
   title: string;
   /** Text, or anything else that belongs under the title. */
@@ -27,7 +30,7 @@ export function ListRow(props: Props): ReactNode {
   return (
     <Frame {...rest} onPress={onPress} style={[styles.row, selected && styles.selected]}>
       {leading}
-      <Labelled trailing={trailing} grow>
+      <Labelled trailing={trailing} roomy={LONG_WORD.test(title)} grow>
         <Text variant="strong" tone={struck ? 'muted' : 'plain'} struck={struck}>
           {title}
         </Text>
@@ -48,14 +51,15 @@ interface LabelledProps {
   children: ReactNode;
   trailing: ReactNode;
   grow?: boolean;
+  roomy?: boolean;
   testID?: string;
 }
 
-function Labelled({ children, trailing, grow, testID }: LabelledProps): ReactNode {
+function Labelled({ children, trailing, grow, roomy, testID }: LabelledProps): ReactNode {
   const styles = useStyles();
   return (
     <View testID={testID} style={[styles.pair, grow && styles.grow]}>
-      <View style={styles.label}>{children}</View>
+      <View style={[styles.label, roomy && styles.roomy]}>{children}</View>
       {trailing != null && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
@@ -93,5 +97,6 @@ const useStyles = themedStyles((palette) => ({
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   grow: { flex: 1 },
   label: { flexGrow: 1, flexBasis: '48%' },
+  roomy: { flexBasis: 150, flexShrink: 1 },
   trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
 }));
