@@ -51,7 +51,7 @@ test('acceptance 6: a strike needs a reason, crosses the entry out and lowers th
   await expectCash(user, '€400.00');
 
   await page.goto(`/purse/${snapshot.purse.id}/strike/${buoy.id}`);
-  await user.sees('An entry can be struck only once.');
+  await user.sees('This entry is struck');
 });
 
 test('striking a reimbursed expense asks whether the person still has the money', async ({

@@ -91,5 +91,5 @@ test('a payment is corrected with a reason', async ({ page, user }) => {
   await expect(user.byId('due-Ben')).toContainText('Paid');
 
   await page.goto(`/purse/${snapshot.purse.id}/payments?corrects=${payment.id}`);
-  await user.sees(/already struck/i);
+  await user.sees('This entry is struck');
 });

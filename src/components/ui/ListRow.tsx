@@ -30,7 +30,7 @@ export function ListRow(props: Props): ReactNode {
   return (
     <Frame {...rest} onPress={onPress} style={[styles.row, selected && styles.selected]}>
       {leading}
-      <Labelled trailing={trailing} roomy={LONG_WORD.test(title)} grow>
+      <Labelled trailing={trailing} words={title} grow>
         <Text variant="strong" tone={struck ? 'muted' : 'plain'} struck={struck}>
           {title}
         </Text>
@@ -48,18 +48,18 @@ export function ListRow(props: Props): ReactNode {
 }
 
 interface LabelledProps {
+  words: string;
   children: ReactNode;
   trailing: ReactNode;
   grow?: boolean;
-  roomy?: boolean;
   testID?: string;
 }
 
-function Labelled({ children, trailing, grow, roomy, testID }: LabelledProps): ReactNode {
+function Labelled({ words, children, trailing, grow, testID }: LabelledProps): ReactNode {
   const styles = useStyles();
   return (
     <View testID={testID} style={[styles.pair, grow && styles.grow]}>
-      <View style={[styles.label, roomy && styles.roomy]}>{children}</View>
+      <View style={[styles.label, LONG_WORD.test(words) && styles.roomy]}>{children}</View>
       {trailing != null && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
@@ -76,7 +76,7 @@ interface FigureRowProps {
 export function FigureRow({ label, strong, children, testID }: FigureRowProps): ReactNode {
   const value = typeof children === 'string' ? <Text align="right">{children}</Text> : children;
   return (
-    <Labelled trailing={value} testID={testID}>
+    <Labelled trailing={value} words={label} testID={testID}>
       <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'plain' : 'muted'}>
         {label}
       </Text>
