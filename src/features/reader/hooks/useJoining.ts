@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore, useStore } from 'zustand';
 import { useQuestion } from '@/components/ui';
 import type { Problem } from '@/core/result';
 import { readCode, showCode, type CodeProblem } from '@/core/sharing/code';
@@ -26,7 +27,10 @@ export function useJoining(): Joining {
   const lookUp = useReader((state) => state.lookUp);
   const follow = useReader((state) => state.follow);
   const [text, setText] = useState('');
-  const [progress, setProgress] = useState<number | null>(null);
+  // A store's changes are drawn at once. In Chromium, plain state would wait out the derivation.
+  const [progressStore] = useState(() => createStore<number | null>(() => null));
+  const progress = useStore(progressStore);
+  const setProgress = progressStore.setState;
   const [problem, setProblem] = useState<Problem<CodeProblem | JoinProblem>>();
 
   // Only the latest attempt counts, and none does once the screen is left.
