@@ -18,6 +18,8 @@ function screensOn(platform, files) {
 
 module.exports = {
   testTimeout: 120_000,
+  // By default Jest leaves a core free, which on two cores doubles the time.
+  maxWorkers: '100%',
   projects: [
     {
       // Plain Node, because jest-expo replaces fetch and the random source with stubs.
