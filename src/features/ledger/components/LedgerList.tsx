@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { Platform, SectionList } from 'react-native';
 import { PurseChromeContext } from '@/components/purse';
 import { Text } from '@/components/ui';
 import { newestDaysFirst, type LedgerDay, type LedgerLine } from '@/core/logic/journal';
@@ -74,7 +74,8 @@ export function LedgerList({ lines, query, selectedId, header, empty, ...row }: 
       // At the top, where each key of a search replaces every row, few are kept out of sight.
       windowSize={scrolled ? 7 : 2}
       onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-      stickySectionHeadersEnabled
+      // In a browser the list loses its place at a sticky heading, and mounts every row above it.
+      stickySectionHeadersEnabled={Platform.OS !== 'web'}
       // Android loses track of clipped rows when the sticky headings change under a search.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
