@@ -25,7 +25,7 @@ test('an error goes when another field mends it, and leaving asks first', async 
   await user.sees('No purses yet');
 });
 
-test('the browser’s Back and reload ask before losing input, and Enter saves', async ({
+test('the browser’s Back and reload ask before losing input, and the keyboard can save', async ({
   page,
   context,
   user,
@@ -44,6 +44,7 @@ test('the browser’s Back and reload ask before losing input, and Enter saves',
   await page.evaluate(() => void setTimeout(() => location.reload()));
   await (await asked).dismiss();
 
+  await user.control('Cash banked', 'radio').press('Space');
   await user.field('Amount').press('Enter');
-  await expect(user.byId('cash')).toHaveText('€105.00');
+  await expect(user.byId('cash')).toHaveText('€95.00');
 });

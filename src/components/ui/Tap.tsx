@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { spaceKeyProps } from './spaceKeyProps';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -16,6 +17,7 @@ export function Tap({ style, ...rest }: TapProps): ReactNode {
   return (
     <Pressable
       role="button"
+      {...spaceKeyProps}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />

@@ -4,6 +4,8 @@ import { TEXT_VARIANTS, themedStyles, type TextVariant } from '@/theme';
 
 export type Tone = 'plain' | 'muted' | 'accent' | 'danger' | 'warning' | 'onAccent';
 
+const LARGE_TYPE: TextVariant[] = ['figure', 'title', 'heading'];
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -22,7 +24,7 @@ export function Text(props: TextProps): ReactNode {
   return (
     <NativeText
       // Large type that doubled would leave no room for anything else.
-      maxFontSizeMultiplier={variant === 'figure' || variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={LARGE_TYPE.includes(variant) ? 1.4 : 2}
       {...rest}
       style={[
         styles[variant],

@@ -51,6 +51,7 @@ export function PaymentCorrectionForm({ original }: { original: Payment }): Reac
       }
     >
       <FormAmount control={control} name="amount" label={t('common.amount')} large autoFocus />
+      <FormReason control={control} name="reason" />
       <FormChoice
         control={control}
         name="personId"
@@ -66,7 +67,6 @@ export function PaymentCorrectionForm({ original }: { original: Payment }): Reac
       {rounds.length > 1 && (
         <FormChoice control={control} name="roundId" label={t('payments.round')} choices={rounds} />
       )}
-      <FormReason control={control} name="reason" />
     </PurseForm>
   );
 }

@@ -47,7 +47,7 @@ export function PurseCard({ listing }: { listing: PurseListing }): ReactNode {
         </Row>
       </Card>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         tone="muted"
         label={t('purses.edit', { name })}
         onPress={() => router.navigate(paths.settings())}

@@ -1,0 +1,2 @@
+/** Phones activate a focused control by themselves. */
+export const spaceKeyProps = {};
