@@ -20,6 +20,11 @@ export function userOf(page) {
     tab: (name) => user.tap(name, 'tab'),
     choose: (name) => user.tap(name, 'radio'),
     type: (label, text) => user.field(label).fill(text),
+    async typeGiven(fields) {
+      for (const [label, text] of Object.entries(fields)) {
+        if (text !== undefined) await user.type(label, String(text));
+      }
+    },
     sees: (text) => expect(user.text(text).first()).toBeVisible(),
     isOn: (title) =>
       expect(page.getByRole('heading', { level: 1, name: title, exact: true })).toBeVisible(),

@@ -4,15 +4,9 @@ import { expect } from './app';
 
 const startingWith = (text) => new RegExp(`^${text.replace(/[^\p{L}\d ]/gu, '\\$&')}`);
 
-async function typeGiven(user, fields) {
-  for (const [label, text] of Object.entries(fields)) {
-    if (text !== undefined) await user.type(label, String(text));
-  }
-}
-
 /** Fills in the form and saves it, agreeing to the nets before and after where they are shown. */
 async function savePersonForm(user, saveLabel, { name, share, joins, leaves, household }) {
-  await typeGiven(user, {
+  await user.typeGiven({
     Name: name,
     Share: share,
     Joins: joins,
@@ -68,7 +62,7 @@ export async function issueRound(user, perShare, { date } = {}) {
   await user.tap(/^(Opening|Top-up) round$/);
   await user.type('Amount per share', perShare.replace(/^-/, ''));
   if (perShare.startsWith('-')) await user.choose('Lower what is owed');
-  await typeGiven(user, { Date: date });
+  await user.typeGiven({ Date: date });
   await user.tap('Issue round');
   await user.isOn('Crew');
 }
@@ -82,12 +76,12 @@ export const tick = (user, name) => user.tap(startingWith(`${name}, `), 'checkbo
 export async function addPayments(user, rows, { date, round } = {}) {
   await user.tab('Home');
   await user.tap('Collect payments');
-  await typeGiven(user, { Date: date });
+  await user.typeGiven({ Date: date });
   if (round) await user.choose(startingWith(round));
   if (!rows) await tick(user, 'Everyone who owes');
   for (const { name, amount, method } of rows ?? []) {
     await tick(user, name);
-    await typeGiven(user, { [`Amount from ${name}`]: amount });
+    await user.typeGiven({ [`Amount from ${name}`]: amount });
     if (!method) continue;
     user.taps += 1;
     await user.control(`How ${name} paid`, 'radiogroup').getByLabel(method).click();

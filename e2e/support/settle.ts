@@ -1,11 +1,5 @@
 import { expect } from './app';
 
-async function fill(user, fields) {
-  for (const [label, text] of Object.entries(fields)) {
-    if (text !== undefined) await user.type(label, text);
-  }
-}
-
 /** On Settle, a person's line or a household's. */
 export const settleLine = (user, name) =>
   user
@@ -32,8 +26,9 @@ export async function readLine(user, name) {
 export async function markPaid(user, name, { cash, electronic, date } = {}) {
   await user.tap(`Mark paid: ${name}`);
   await user.isOn('Mark paid');
-  if (cash ?? electronic) await fill(user, { 'In cash': cash ?? '', Electronic: electronic ?? '' });
-  await fill(user, { Date: date });
+  if (cash ?? electronic)
+    await user.typeGiven({ 'In cash': cash ?? '', Electronic: electronic ?? '' });
+  await user.typeGiven({ Date: date });
   await user.tap('Save as paid');
   await user.isOn('Settle');
 }
@@ -41,7 +36,7 @@ export async function markPaid(user, name, { cash, electronic, date } = {}) {
 /** From Home and back to it. */
 export async function countCash(user, counted, { date } = {}) {
   await user.tap('Count cash');
-  await fill(user, { Counted: counted, Date: date });
+  await user.typeGiven({ Counted: counted, Date: date });
   await user.tap('Save count');
   await expect(user.byId('balance')).toBeVisible();
 }
@@ -49,7 +44,7 @@ export async function countCash(user, counted, { date } = {}) {
 /** From Home and back to it. */
 export async function moveMoney(user, amount, { into = 'cash', date } = {}) {
   await user.tap('Move money');
-  await fill(user, { Amount: amount, Date: date });
+  await user.typeGiven({ Amount: amount, Date: date });
   if (into === 'electronic') await user.choose('Cash banked');
   await user.tap('Save');
   await expect(user.byId('balance')).toBeVisible();

@@ -25,7 +25,7 @@ interface Props {
 
 export function ListRow(props: Props): ReactNode {
   const { title, detail, leading, trailing, onPress, chevron, selected, struck, ...rest } = props;
-  const styles = useStyles();
+  const styles = useRowStyles();
   const Frame = onPress ? Tap : View;
   return (
     <Frame {...rest} onPress={onPress} style={[styles.row, selected && styles.selected]}>
@@ -56,7 +56,7 @@ interface LabelledProps {
 }
 
 function Labelled({ words, children, trailing, grow, testID }: LabelledProps): ReactNode {
-  const styles = useStyles();
+  const styles = useRowStyles();
   return (
     <View testID={testID} style={[styles.pair, grow && styles.grow]}>
       <View style={[styles.label, LONG_WORD.test(words) && styles.roomy]}>{children}</View>
@@ -84,7 +84,7 @@ export function FigureRow({ label, strong, children, testID }: FigureRowProps): 
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+export const useRowStyles = themedStyles((palette) => ({
   row: {
     minHeight: size.mainButton,
     flexDirection: 'row',

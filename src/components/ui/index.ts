@@ -9,7 +9,7 @@ export type { DateFieldProps } from './dateFieldProps';
 export { Field } from './Field';
 export { Icon, IconTile, type IconName } from './Icon';
 export { Column, Row, SideBySide } from './Layout';
-export { FigureRow, ListRow } from './ListRow';
+export { FigureRow, ListRow, useRowStyles } from './ListRow';
 export { Meter } from './Meter';
 export { Screen, type ScreenProps } from './Screen';
 export { Section } from './Section';

@@ -29,7 +29,7 @@ export function checkVoyage({ startDate, endDate }: Voyage): Result {
   return tooLong ? fail('voyageTooLong', { max: LIMITS.voyageDays }) : done;
 }
 
-export function checkDaysAboard(person: Person, voyage: Voyage): Result {
+function checkDaysAboard(person: Person, voyage: Voyage): Result {
   const { name, joinDate } = person;
   const lastDay = lastDayAboard(person, voyage);
   if ([joinDate, lastDay].some((day) => day < voyage.startDate || day > voyage.endDate)) {

@@ -130,7 +130,6 @@ export type Round = EntryOf<'round'>;
 export type Payment = EntryOf<'payment'>;
 export type Expense = EntryOf<'expense'>;
 export type Reimbursement = EntryOf<'reimbursement'>;
-export type Transfer = EntryOf<'transfer'>;
 export type MoneyBack = EntryOf<'moneyBack'>;
 export type Settlement = EntryOf<'settlement'>;
 export type CashCount = EntryOf<'cashCount'>;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, Tap, Text } from '@/components/ui';
-import { size, space } from '@/theme';
+import { Column, Icon, Tap, Text, useRowStyles } from '@/components/ui';
+import { space } from '@/theme';
 
 interface Props {
   title: string;
@@ -18,7 +18,7 @@ export function TickRow({ title, detail, leading, ticked, onChange }: Props): Re
       aria-label={`${title}, ${detail}`}
       aria-checked={ticked}
       onPress={() => onChange(!ticked)}
-      style={styles.row}
+      style={useRowStyles().row}
     >
       {leading}
       <Column gap="none" grow>
@@ -48,14 +48,6 @@ export function UnderRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: size.mainButton,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm + space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm + space.xs,
-  },
   inLine: { flexDirection: 'row' },
   under: { paddingHorizontal: space.md, paddingBottom: space.md },
 });
