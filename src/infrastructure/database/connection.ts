@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { fail, type Result } from '@/core/result';
+import { fail, succeed, type Result } from '@/core/result';
 import { storageFailure } from '@/core/storageFailure';
 import { MIGRATIONS } from './migrations';
 
@@ -8,19 +8,26 @@ export type SqlValue = string | number | null;
 /** The part of expo-sqlite's database that the app uses. */
 export interface Sql {
   execAsync(source: string): Promise<void>;
-  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+  runAsync(source: string, params: SqlValue[]): Promise<{ changes: number }>;
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
 }
 
+type Work<Value> = (sql: Sql) => Promise<Result<Value>>;
+
+/** Pieces of work take turns, as they share one connection. */
 export interface Database {
-  /** Commits only if `work` succeeds. Transactions take turns, as they share one connection. */
-  transaction<Value>(work: (sql: Sql) => Promise<Result<Value>>): Promise<Result<Value>>;
+  /** For a single query, which needs no transaction around it. */
+  read<Value>(work: Work<Value>): Promise<Result<Value>>;
+  /** Commits only if `work` succeeds. */
+  transaction<Value>(work: Work<Value>): Promise<Result<Value>>;
 }
 
-async function atomically<Value>(
-  sql: Sql,
-  work: (sql: Sql) => Promise<Result<Value>>,
-): Promise<Result<Value>> {
+// The cache takes up to 32 MB, so that a restore does not write a long ledger's indexes again and again.
+const SETTINGS = `
+  PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`;
+
+async function atomically<Value>(sql: Sql, work: Work<Value>): Promise<Result<Value>> {
   try {
     await sql.execAsync('BEGIN');
     const result = await work(sql);
@@ -37,10 +44,13 @@ async function migrate(sql: Sql): Promise<Result<Sql>> {
   const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) return fail('newerDatabase');
-  for (const [index, migration] of MIGRATIONS.entries()) {
-    if (index >= version) await sql.execAsync(`${migration} PRAGMA user_version = ${index + 1};`);
-  }
-  return { ok: true, value: sql };
+  if (version === MIGRATIONS.length) return succeed(sql);
+
+  return atomically(sql, async () => {
+    const pending = MIGRATIONS.slice(version).join('');
+    await sql.execAsync(`${pending} PRAGMA user_version = ${MIGRATIONS.length};`);
+    return succeed(sql);
+  });
 }
 
 /** Opens on first use, and tries again on the next use if that failed. */
@@ -52,17 +62,15 @@ export function connectDatabase(open: () => Promise<Sql>): Database {
   async function prepare(): Promise<Result<Sql>> {
     // On Android a second handle shares the first one's connection, and closes when that is collected.
     opened ??= await open();
-    await opened.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
-    // Up to 32 MB, so that a long ledger's indexes are not written out again and again in a restore.
-    await opened.execAsync('PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;');
-    return atomically(opened, migrate);
+    await opened.execAsync(SETTINGS);
+    return migrate(opened);
   }
 
-  return {
-    transaction: (work) =>
-      inTurn(async () => {
-        if (!ready?.ok) ready = await prepare();
-        return ready.ok ? atomically(ready.value, work) : ready;
-      }).catch(storageFailure),
-  };
+  const read: Database['read'] = (work) =>
+    inTurn(async () => {
+      if (!ready?.ok) ready = await prepare();
+      return ready.ok ? work(ready.value) : ready;
+    }).catch(storageFailure);
+
+  return { read, transaction: (work) => read((sql) => atomically(sql, work)) };
 }

@@ -5,9 +5,10 @@ import { emptySnapshot, type Snapshot } from '@/core/models/snapshot';
 import { fail, succeed, type Result } from '@/core/result';
 import { pausing, withProgress, type Progress } from '@/core/steps';
 import type { Database, Sql } from './connection';
-import { jsonObjectOf, SELECT_LISTS, TABLES, writeChanges } from './tables';
+import { SELECT_LISTS, TABLES, writeChanges } from './tables';
 
-const SELECT_PURSE = `${jsonObjectOf(purseSchema)} AS purse`;
+const SELECT_PURSE = `json_object('id', id, 'name', name, 'currency', currency, 'startDate', start_date,
+  'endDate', end_date, 'createdAt', created_at) AS purse`;
 
 async function list(sql: Sql): Promise<Result<PurseListing[]>> {
   type Row = Omit<PurseListing, 'purse' | 'crewNames'> & Record<'purse' | 'crewNames', string>;
@@ -45,26 +46,12 @@ async function load(sql: Sql, purseId: string): Promise<Result<Snapshot>> {
   return fail('purseDamaged', { place: values?.place ?? code });
 }
 
-async function revisionOf(sql: Sql, purseId: string): Promise<number | undefined> {
-  const query = 'SELECT revision FROM purses WHERE id = ?';
-  return (await sql.getAllAsync<{ revision: number }>(query, [purseId]))[0]?.revision;
-}
-
-async function write(
+async function writeLists(
   sql: Sql,
   before: Snapshot,
   after: Snapshot,
-  revision: number,
   report?: Progress,
 ): Promise<Result<PurseListing[]>> {
-  const { id, name, currency, startDate, endDate, createdAt } = after.purse;
-  await sql.runAsync(
-    `INSERT INTO purses (id, name, currency, start_date, end_date, created_at, revision)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7)
-     ON CONFLICT (id) DO UPDATE
-     SET name = ?2, currency = ?3, start_date = ?4, end_date = ?5, revision = ?7`,
-    [id, name, currency, startDate, endDate, createdAt, revision],
-  );
   for (const table of TABLES) {
     await writeChanges(sql, table, before, after, table.name === 'entries' ? report : undefined);
   }
@@ -74,22 +61,43 @@ async function write(
 const erase = (sql: Sql, purseId: string): Promise<unknown> =>
   sql.runAsync('DELETE FROM purses WHERE id = ?', [purseId]);
 
-export function createSqlitePurses({ transaction }: Database): PurseRepository {
+async function put(
+  sql: Sql,
+  snapshot: Snapshot,
+  report?: Progress,
+): Promise<Result<PurseListing[]>> {
+  const { id, name, currency, startDate, endDate, createdAt } = snapshot.purse;
+  const query = 'SELECT revision FROM purses WHERE id = ?';
+  const [replaced] = await sql.getAllAsync<{ revision: number }>(query, [id]);
+  await erase(sql, id);
+  await sql.runAsync(
+    `INSERT INTO purses (id, name, currency, start_date, end_date, created_at, revision)
+    VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [id, name, currency, startDate, endDate, createdAt, (replaced?.revision ?? 0) + 1],
+  );
+  return writeLists(sql, emptySnapshot(snapshot.purse), snapshot, report);
+}
+
+async function update(
+  sql: Sql,
+  before: Snapshot,
+  after: Snapshot,
+): Promise<Result<PurseListing[]>> {
+  const { id, name, currency, startDate, endDate } = after.purse;
+  const { changes } = await sql.runAsync(
+    `UPDATE purses SET name = ?, currency = ?, start_date = ?, end_date = ?, revision = revision + 1
+    WHERE id = ?`,
+    [name, currency, startDate, endDate, id],
+  );
+  return changes === 0 ? fail('purseNotFound') : writeLists(sql, before, after);
+}
+
+export function createSqlitePurses({ read, transaction }: Database): PurseRepository {
   return {
-    list: () => transaction(list),
-    load: (purseId) => transaction((sql) => load(sql, purseId)),
-    put: (snapshot, report) =>
-      transaction(async (sql) => {
-        const revision = (await revisionOf(sql, snapshot.purse.id)) ?? 0;
-        await erase(sql, snapshot.purse.id);
-        return write(sql, emptySnapshot(snapshot.purse), snapshot, revision + 1, report);
-      }),
-    update: (before, after) =>
-      transaction(async (sql) => {
-        const revision = await revisionOf(sql, after.purse.id);
-        if (revision === undefined) return fail('purseNotFound');
-        return write(sql, before, after, revision + 1);
-      }),
+    list: () => read(list),
+    load: (purseId) => read((sql) => load(sql, purseId)),
+    put: (snapshot, report) => transaction((sql) => put(sql, snapshot, report)),
+    update: (before, after) => transaction((sql) => update(sql, before, after)),
     remove: (purseId) =>
       transaction(async (sql) => {
         await erase(sql, purseId);

@@ -27,7 +27,7 @@ const READ_AS: Record<string, string> = {
   nets: 'json(nets)',
 };
 
-export function jsonObjectOf({ shape }: { shape: object }): string {
+function jsonObjectOf({ shape }: { shape: object }): string {
   const pairs = Object.keys(shape).map(
     (field) => `'${field}', ${READ_AS[field] ?? columnOf(field)}`,
   );
