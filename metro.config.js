@@ -16,8 +16,9 @@ const withInnerLoops = [
   ...readdirSync(logic).map((file) => join(logic, file)),
 ];
 const blockList = Object.fromEntries(withInnerLoops.map((file) => [file, true]));
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  // For the web Babel converts imports, because its lazy ones also cover a library's index file.
+  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: { blockList } },
 });
 
 // Public settings are inlined when a file is transformed, so each set of them needs its own cache.

@@ -47,12 +47,27 @@ test('a link opens the purse, leaves the address, and the name is asked once', a
   await expect(crew.control(/Strike|Correct/)).toBeHidden();
 });
 
+test('the code screen needs none of the purse’s script, which is fetched again after a failure', async ({
+  crew,
+  relay,
+}) => {
+  const { code } = await publish(relay, sharedVoyage());
+  const script = /\/following-\w+\.js$/;
+  await crew.page.route(script, (route) => route.abort());
+  await crew.page.goto(`/#${code}`);
+  await crew.sees('No connection');
+
+  await crew.page.unroute(script);
+  await crew.tap('Open purse');
+  await pickName(crew, 'Bartholomew');
+});
+
 test('a bad code is explained at its field, and a dead link leaves the address too', async ({
   crew,
 }) => {
   await crew.page.goto('/#ZZZZ-ZZZZ');
   await crew.sees('Code not found');
-  await expect(crew.page).toHaveURL(`${CREW_URL}/code`);
+  await expect(crew.page).toHaveURL(`${CREW_URL}/`);
   await expect(crew.field('Crew code')).toHaveValue('ZZZZ-ZZZZ');
   await enterCode(crew, 'ZZZZ');
   await crew.sees('A code has 8 letters and digits.');

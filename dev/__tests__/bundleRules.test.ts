@@ -9,6 +9,7 @@ test.each([
   ['crew', 'app/keeper/new-purse.tsx'],
   ['crew', 'src/components/form/PurseForm.tsx'],
   ['crew', 'src/core/actions/entries.ts'],
+  ['crew', 'src/infrastructure/relay/relayWriter.ts'],
   ['crew', 'node_modules/expo-sqlite/build/index.js'],
   ['crew', 'node_modules/expo-image-picker/src/ImagePicker.ts'],
 ])('the %s bundle may not hold %s', (build, path) => {

@@ -16,6 +16,7 @@ const FORBIDDEN: Record<Build, Record<string, RegExp>> = {
     'a route of the bookkeeper': /^app\/keeper\//,
     'editing code':
       /^src\/(components\/form\/|core\/actions\/|store\/(keeperContext|purseStore))|\/react-hook-form\//,
+    'calls that write to the relay': /^src\/infrastructure\/relay\/relayWriter\./,
     'the database': /^src\/infrastructure\/database\/|\/expo-sqlite\//,
     'a picker': /\/expo-(image-picker|image-manipulator|document-picker)\//,
   },

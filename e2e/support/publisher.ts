@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { makeCode, showCode } from '../../src/core/sharing/code';
 import { deleteTokenOf, deriveKeys, makeWriteToken } from '../../src/core/sharing/keys';
 import { sealLedger, sealReceipt } from '../../src/core/sharing/sealing';
-import { createHttpRelay } from '../../src/infrastructure/relay/httpRelay';
+import { createHttpRelay } from '../../test/httpRelay';
 import { unwrap } from '../../test/factories';
 
 /** Shares a purse under a new code without the bookkeeper's app, for tests of the crew's side. */

@@ -2,9 +2,9 @@ import { ExpoRoot } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
 import type { ReactNode } from 'react';
 import { CrewProviders } from '@/features/reader/components/CrewProviders';
-import { createDeviceServices } from '@/infrastructure/deviceServices';
+import { createCrewServices } from '@/infrastructure/crewServices';
 
-const services = createDeviceServices();
+const services = createCrewServices();
 
 export function Root(): ReactNode {
   return (

@@ -5,18 +5,17 @@ import { getLocales } from 'expo-localization';
 import type { DeviceServices } from '@/core/interfaces/services';
 import { startCrashReports } from './crashReports/startCrashReports';
 import { shareSheet } from './documents/shareSheet';
-import { relayUrl } from './relay/addresses';
 import { watchConnection } from './relay/connection';
-import { createHttpRelay } from './relay/httpRelay';
 import { files } from './storage/files';
 import { secrets } from './storage/secrets';
 import { settings } from './storage/settings';
 
 export function createDeviceServices(): DeviceServices {
+  const locales = getLocales();
   return {
     appVersion: Constants.expoConfig?.version ?? '',
-    locales: getLocales().map((locale) => locale.languageTag),
-    localCurrency: getLocales()[0].currencyCode,
+    locales: locales.map((locale) => locale.languageTag),
+    localCurrency: locales[0].currencyCode,
     now: () => new Date(),
     newId: randomUUID,
     // Unlike getRandomBytes, this never falls back to Math.random.
@@ -29,7 +28,6 @@ export function createDeviceServices(): DeviceServices {
     files,
     shareSheet,
     crashReports: startCrashReports(),
-    relay: relayUrl ? createHttpRelay(relayUrl) : null,
     watchConnection,
   };
 }

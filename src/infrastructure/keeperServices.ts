@@ -6,14 +6,18 @@ import { createDeviceServices } from './deviceServices';
 import { filePicker } from './documents/filePicker';
 import { incomingFiles } from './incoming/incomingFiles';
 import { photos } from './photos/photos';
-import { crewUrl } from './relay/addresses';
+import { crewUrl, relayUrl } from './relay/addresses';
+import { createRelayWriter } from './relay/relayWriter';
 import { readAsset } from './storage/readAsset';
 
 export function createKeeperServices(): KeeperServices {
-  const database = connectDatabase(() => openDatabaseAsync('kittiwake.db'));
+  const purses = createSqlitePurses(connectDatabase(() => openDatabaseAsync('kittiwake.db')));
+  // SQLite then starts on its own thread while the first screen is being built.
+  void purses.list();
   return {
     ...createDeviceServices(),
-    purses: createSqlitePurses(database),
+    relay: relayUrl ? createRelayWriter(relayUrl) : null,
+    purses,
     photos,
     filePicker,
     incomingFiles,

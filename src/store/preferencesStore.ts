@@ -1,20 +1,27 @@
-import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/core/interfaces/storage';
-import { LANGUAGE_CODES } from '@/i18n/languages';
+import { LANGUAGE_CODES, type Language } from '@/i18n/languages';
 
 const KEY = 'preferences';
 
-const preferencesSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark']).catch('system'),
-  /** Null follows the device. */
-  language: z.enum(LANGUAGE_CODES).nullable().catch(null),
-  lastPurseId: z.string().nullable().catch(null),
-});
-export type Preferences = z.infer<typeof preferencesSchema>;
-export type Theme = Preferences['theme'];
+const THEMES = ['system', 'light', 'dark'] as const;
+export type Theme = (typeof THEMES)[number];
 
-const DEFAULTS: Preferences = { theme: 'system', language: null, lastPurseId: null };
+export interface Preferences {
+  theme: Theme;
+  /** Null follows the device. */
+  language: Language | null;
+  lastPurseId: string | null;
+}
+
+/** By hand, since every start waits for these and would otherwise wait for zod. */
+const preferencesIn = (stored: Partial<Record<keyof Preferences, unknown>>): Preferences => ({
+  theme: THEMES.find((theme) => theme === stored.theme) ?? 'system',
+  language: LANGUAGE_CODES.find((language) => language === stored.language) ?? null,
+  lastPurseId: typeof stored.lastPurseId === 'string' ? stored.lastPurseId : null,
+});
+
+const DEFAULTS = preferencesIn({});
 
 export interface PreferencesState extends Preferences {
   loaded: boolean;
@@ -28,7 +35,7 @@ export function createPreferencesStore(settings: KeyValueStore): PreferencesStor
   return createStore<PreferencesState>((set, get) => {
     void settings
       .get(KEY)
-      .then((stored) => (stored ? preferencesSchema.parse(JSON.parse(stored)) : DEFAULTS))
+      .then((stored) => (stored ? preferencesIn(JSON.parse(stored)) : DEFAULTS))
       .catch(() => DEFAULTS)
       .then((preferences) => set({ ...preferences, loaded: true }));
 
@@ -37,7 +44,7 @@ export function createPreferencesStore(settings: KeyValueStore): PreferencesStor
       loaded: false,
       update(changes) {
         set(changes);
-        settings.set(KEY, JSON.stringify(preferencesSchema.parse(get()))).catch(() => undefined);
+        settings.set(KEY, JSON.stringify(preferencesIn(get()))).catch(() => undefined);
       },
     };
   });

@@ -1,2 +1,4 @@
+import { followedScreen } from '@/features/reader/followedScreen';
+
 export { CrewCrashScreen as ErrorBoundary } from '@/features/shell/screens/CrewCrashScreen';
-export { FollowedLayout as default } from '@/features/reader/screens/FollowedLayout';
+export default followedScreen('FollowedLayout');

@@ -1,1 +1,3 @@
-export { NameScreen as default } from '@/features/reader/screens/NameScreen';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('NameScreen');

@@ -1,23 +1,11 @@
 import { router } from 'expo-router';
-import { createContext, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollViewProps } from 'react-native';
 import { FloatingAdd, Screen, type ScreenProps } from '@/components/ui';
 import { goBack } from '@/navigation/goBack';
 import { useOpenPurse } from '@/store/openPurse';
 import { useIsWide } from '@/theme';
-
-/** What each build adds around the screens that the two share. */
-export interface PurseChrome {
-  actions?: ReactNode;
-  notice?: ReactNode;
-  /** The way out of the purse from its tabs. */
-  exit?: { label: string; go(): void };
-  /** Pull to refresh, for the tabs. */
-  refreshControl?: ScrollViewProps['refreshControl'];
-}
-
-export const PurseChromeContext = createContext<PurseChrome>({});
+import { PurseChromeContext } from './purseChrome';
 
 type Props = Omit<ScreenProps, 'actions' | 'notice'>;
 

@@ -6,6 +6,8 @@ import { useToneStyles, type Tone } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+export const ICON_FONT = Ionicons.font;
+
 interface Props {
   name: IconName;
   tone?: Tone;

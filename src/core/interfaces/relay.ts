@@ -35,12 +35,16 @@ export interface SealedLedger {
 }
 
 /** The server that holds sealed purses. Every call ends in time, and none rejects. */
-export interface Relay {
-  putLedger(access: WriteAccess, version: number, sealed: Uint8Array): RelayResult<PushReply>;
+export interface RelayReader {
   /** Null when the ledger still has the given `etag`. */
   getLedger(lookupId: string, etag?: string): RelayResult<SealedLedger | null>;
+  getReceipt(lookupId: string, receiptId: string): RelayResult<Uint8Array>;
+}
+
+/** The bookkeeper's side of it. */
+export interface RelayWriter {
+  putLedger(access: WriteAccess, version: number, sealed: Uint8Array): RelayResult<PushReply>;
   deletePurse(access: DeleteAccess): RelayResult;
   putReceipt(access: WriteAccess, receiptId: string, sealed: Uint8Array): RelayResult;
-  getReceipt(lookupId: string, receiptId: string): RelayResult<Uint8Array>;
   deleteReceipt(access: WriteAccess, receiptId: string): RelayResult;
 }

@@ -3,7 +3,7 @@ import type { FilePicker, ShareSheet } from './documents';
 import type { IncomingFiles } from './incomingFiles';
 import type { PhotoSource } from './photos';
 import type { PurseRepository } from './purseRepository';
-import type { Relay } from './relay';
+import type { RelayReader, RelayWriter } from './relay';
 import type { FileStore, KeyValueStore } from './storage';
 
 /** What both builds need from the device. An entry point hands it in. */
@@ -21,13 +21,18 @@ export interface DeviceServices {
   files: FileStore;
   shareSheet: ShareSheet;
   crashReports: CrashReports;
-  /** Null in a build without a relay address. */
-  relay: Relay | null;
   /** Reports whether there is a network, at first and on each change, until told to stop. */
   watchConnection(listener: (online: boolean) => void): () => void;
 }
 
+export interface CrewServices extends DeviceServices {
+  /** Null in a build without a relay address. */
+  relay: RelayReader | null;
+}
+
 export interface KeeperServices extends DeviceServices {
+  /** Null in a build without a relay address. */
+  relay: RelayWriter | null;
   purses: PurseRepository;
   photos: PhotoSource;
   filePicker: FilePicker;

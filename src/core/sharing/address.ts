@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 const LOOPBACK = /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/;
 
 /**
@@ -7,9 +5,12 @@ const LOOPBACK = /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/;
  * the crew's page travel to and from it, so plain http is for loopback and development only.
  */
 export function readAddress(setting: string | undefined, inDevelopment: boolean): string | null {
-  const text = z.url({ protocol: /^https?$/ }).safeParse(setting).data;
-  if (!text) return null;
-  const { protocol, hostname, origin, pathname } = new URL(text);
-  const safe = protocol === 'https:' || inDevelopment || LOOPBACK.test(hostname);
-  return safe ? `${origin}${pathname.replace(/\/+$/, '')}` : null;
+  try {
+    const { protocol, hostname, origin, pathname } = new URL(setting ?? '');
+    const mayBePlain = inDevelopment || LOOPBACK.test(hostname);
+    const safe = protocol === 'https:' || (protocol === 'http:' && mayBePlain);
+    return safe ? `${origin}${pathname.replace(/\/+$/, '')}` : null;
+  } catch {
+    return null;
+  }
 }

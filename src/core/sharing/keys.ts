@@ -15,7 +15,14 @@ const hexOf = (bytes: number): z.ZodString =>
 export const shareKeysSchema = z.object({ lookupId: hexOf(16), key: hexOf(32) });
 export type ShareKeys = z.infer<typeof shareKeysSchema>;
 
-export const tokenSchema = hexOf(32);
+const tokenSchema = hexOf(32);
+
+/** All that the bookkeeper holds for one code. */
+export const credentialsSchema = shareKeysSchema.extend({
+  code: z.string(),
+  writeToken: tokenSchema,
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const deleteAccessSchema = z.object({
   lookupId: shareKeysSchema.shape.lookupId,

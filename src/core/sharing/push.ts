@@ -1,4 +1,4 @@
-import type { Relay, RelayProblem, WriteAccess } from '@/core/interfaces/relay';
+import type { RelayProblem, RelayWriter, WriteAccess } from '@/core/interfaces/relay';
 import { sumBy } from '@/core/logic/arithmetic';
 import type { Receipt } from '@/core/models/receipt';
 import type { Snapshot } from '@/core/models/snapshot';
@@ -17,7 +17,7 @@ export interface ReceiptCount {
 }
 
 export interface Push {
-  relay: Relay;
+  relay: RelayWriter;
   access: ShareKeys & WriteAccess;
   snapshot: Snapshot;
   randomBytes: RandomBytes;

@@ -1,4 +1,4 @@
-import type { Relay, SealedLedger } from '@/core/interfaces/relay';
+import type { RelayReader, SealedLedger } from '@/core/interfaces/relay';
 import { fail, succeed, type Result } from '@/core/result';
 import type { OpenProblem } from '@/core/sharing/envelope';
 import type { ShareKeys } from '@/core/sharing/keys';
@@ -22,7 +22,7 @@ export async function openCopy(
 
 /** Gives `held` itself, and downloads nothing, when the relay still has that one. */
 export async function fetchCopy(
-  relay: Relay | null,
+  relay: RelayReader | null,
   keys: ShareKeys,
   held?: Copy,
 ): Promise<Result<Copy, FetchProblem>> {

@@ -4,10 +4,8 @@ import type { SealedLedger } from '@/core/interfaces/relay';
 import type { DeviceServices } from '@/core/interfaces/services';
 import { instantSchema } from '@/core/models/primitives';
 import { shareKeysSchema, type ShareKeys } from '@/core/sharing/keys';
+import { FOLDER, KEYS, MEMORY } from './places';
 
-const FOLDER = 'followed';
-const KEYS = 'followed.keys';
-const MEMORY = 'followed.memory';
 const NEWLINE = 0x0a;
 
 const headerSchema = z.object({ version: z.int(), etag: z.string(), updatedAt: instantSchema });

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { DeviceServices } from '@/core/interfaces/services';
+import type { CrewServices } from '@/core/interfaces/services';
 import { done, fail, succeed, type Result } from '@/core/result';
 import { deriveKeys, type ShareKeys } from '@/core/sharing/keys';
 import { openReceipt } from '@/core/sharing/sealing';
@@ -11,7 +11,6 @@ export type JoinProblem = FetchProblem | 'notKept';
 export type RefreshProblem = JoinProblem | 'older';
 
 export interface ReaderState extends Memory {
-  loaded: boolean;
   /** The last good copy of the purse that this device follows. */
   copy: Copy | null;
   /** A copy is stored, and the secure store no longer has its key. */
@@ -33,7 +32,7 @@ export interface ReaderState extends Memory {
 const ignore = (): null => null;
 
 export function createReaderStore(
-  services: Pick<DeviceServices, 'relay' | 'files' | 'secrets' | 'settings'>,
+  services: Pick<CrewServices, 'relay' | 'files' | 'secrets' | 'settings'>,
 ): StoreApi<ReaderState> {
   const { relay } = services;
   const storage = new CopyStorage(services);
@@ -81,7 +80,6 @@ export function createReaderStore(
 
     return {
       ...NO_MEMORY,
-      loaded: false,
       copy: null,
       codeLost: false,
 
@@ -90,7 +88,6 @@ export function createReaderStore(
           set(await storage.readMemory().catch(() => NO_MEMORY));
           // Without a readable key, the code is asked for again.
           await restore().catch(ignore);
-          set({ loaded: true });
         }),
 
       async lookUp(code, onProgress) {

@@ -1,4 +1,4 @@
-import type { Relay } from '@/core/interfaces/relay';
+import type { RelayWriter } from '@/core/interfaces/relay';
 import type { DeviceServices } from '@/core/interfaces/services';
 import { fail, type Result } from '@/core/result';
 import { pushPurse, type Push, type PushProblem } from '@/core/sharing/push';
@@ -10,7 +10,7 @@ import type { Holdup, SharingStore } from './sharingStore';
 import type { Vault } from './vault';
 
 export interface QueueParts extends Pick<DeviceServices, 'files' | 'now' | 'randomBytes'> {
-  relay: Relay;
+  relay: RelayWriter;
   purses: PurseStore;
   store: SharingStore;
   vault: Vault;

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { DeviceServices } from '@/core/interfaces/services';
+import type { KeeperServices } from '@/core/interfaces/services';
 import type { PurseStore } from '../purseStore';
 import { createPushQueue } from './pushQueue';
 import { createSharingActions, type SharingActions } from './sharingActions';
@@ -16,7 +16,7 @@ export interface Sharing {
 }
 
 export function createSharing(
-  services: DeviceServices,
+  services: KeeperServices,
   purses: PurseStore,
   queries: QueryClient,
 ): Sharing {

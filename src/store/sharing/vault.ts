@@ -1,10 +1,6 @@
-import * as z from 'zod';
 import type { DeleteAccess } from '@/core/interfaces/relay';
 import type { KeyValueStore } from '@/core/interfaces/storage';
-import { deleteTokenOf, shareKeysSchema, tokenSchema } from '@/core/sharing/keys';
-
-const credentialsSchema = shareKeysSchema.extend({ code: z.string(), writeToken: tokenSchema });
-export type Credentials = z.infer<typeof credentialsSchema>;
+import { credentialsSchema, deleteTokenOf, type Credentials } from '@/core/sharing/keys';
 
 /** Sharing's part of the secure store. A delete token outlives its code, until it has been used. */
 export interface Vault {

@@ -1,1 +1,3 @@
-export { CrewTabs as default } from '@/features/reader/screens/CrewTabs';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('CrewTabs');

@@ -1,1 +1,3 @@
-export { YouScreen as default } from '@/features/reader/screens/YouScreen';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('YouScreen');

@@ -1,1 +1,3 @@
-export { LedgerScreen as default } from '@/features/ledger/screens/LedgerScreen';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('LedgerScreen');

@@ -1,1 +1,3 @@
-export { ReceiptsScreen as default } from '@/features/reader/screens/ReceiptsScreen';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('ReceiptsScreen');

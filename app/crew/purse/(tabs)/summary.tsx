@@ -1,1 +1,3 @@
-export { SummaryScreen as default } from '@/features/reader/screens/SummaryScreen';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('SummaryScreen');

@@ -1,1 +1,3 @@
-export { EntryScreen as default } from '@/features/ledger/screens/EntryScreen';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('EntryScreen');

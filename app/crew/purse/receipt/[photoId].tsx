@@ -1,1 +1,3 @@
-export { ReceiptScreen as default } from '@/features/receipts/screens/ReceiptScreen';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('ReceiptScreen');

@@ -1,1 +1,3 @@
-export { StatementScreen as default } from '@/features/statement/screens/StatementScreen';
+import { followedScreen } from '@/features/reader/followedScreen';
+
+export default followedScreen('StatementScreen');

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Meter, Row, Text } from '@/components/ui';
+import { Column, Row, Text } from '@/components/ui';
+import { Meter } from '@/components/ui/Meter';
 
 export function TaskProgress({ label, fraction }: { label: string; fraction: number }): ReactNode {
   const { t } = useTranslation();

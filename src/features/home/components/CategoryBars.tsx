@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORY_ICONS, Money, useMoney } from '@/components/purse';
-import { Card, Column, FigureRow, Icon, Meter, Row, Rule, Section, Text } from '@/components/ui';
+import { Card, Column, FigureRow, Icon, Row, Rule, Section, Text } from '@/components/ui';
+import { Meter } from '@/components/ui/Meter';
 import { sumBy } from '@/core/logic/arithmetic';
 import { spendingAgainstBudget } from '@/core/logic/budget';
 import { useFigures, useOpenPurse } from '@/store/openPurse';

@@ -1,21 +1,20 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import type { DeviceServices } from '@/core/interfaces/services';
+import type { CrewServices } from '@/core/interfaces/services';
 import { DeviceProviders } from '@/features/shell/components/DeviceProviders';
-import { ReaderContext } from '@/store/reader/readerContext';
-import { createReaderStore } from '@/store/reader/readerStore';
+import { createEntrance, EntranceContext } from '../entrance';
 
 interface Props {
-  services: DeviceServices;
+  services: CrewServices;
   children: ReactNode;
 }
 
 export function CrewProviders({ services, children }: Props): ReactNode {
-  const [reader] = useState(() => createReaderStore(services));
-  useEffect(() => void reader.getState().load(), [reader]);
+  const [entrance] = useState(() => createEntrance(services));
+  useEffect(() => void entrance.getState().load(), [entrance]);
 
   return (
     <DeviceProviders services={services}>
-      <ReaderContext value={reader}>{children}</ReaderContext>
+      <EntranceContext value={entrance}>{children}</EntranceContext>
     </DeviceProviders>
   );
 }

@@ -6,9 +6,9 @@ import { useQuestion } from '@/components/ui';
 import type { Problem } from '@/core/result';
 import { readCode, showCode, type CodeProblem } from '@/core/sharing/code';
 import type { Copy } from '@/store/reader/copies';
-import { useReader } from '@/store/reader/readerContext';
 import type { JoinProblem } from '@/store/reader/readerStore';
 import { crewPaths } from '../crewPaths';
+import { useEntrance } from '../entrance';
 
 interface Joining {
   text: string;
@@ -23,9 +23,9 @@ interface Joining {
 export function useJoining(): Joining {
   const { t } = useTranslation();
   const { ask, dialog } = useQuestion();
-  const followed = useReader((state) => state.copy?.snapshot.purse);
-  const lookUp = useReader((state) => state.lookUp);
-  const follow = useReader((state) => state.follow);
+  const followed = useEntrance((state) => state.copy?.snapshot.purse);
+  const lookUp = useEntrance((state) => state.lookUp);
+  const follow = useEntrance((state) => state.follow);
   const [text, setText] = useState('');
   // A store's changes are drawn at once. In Chromium, plain state would wait out the derivation.
   const [progressStore] = useState(() => createStore<number | null>(() => null));

@@ -1,13 +1,14 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { Banner, Button, Column, Icon, Meter, Row, Screen, Text, TextField } from '@/components/ui';
+import { Banner, Button, Column, Icon, Row, Screen, Text, TextField } from '@/components/ui';
 import { PreferencesButton } from '@/features/settings/components/PreferencesLinks';
 import { goBack } from '@/navigation/goBack';
-import { useReader } from '@/store/reader/readerContext';
-import { size, space } from '@/theme';
+import { space } from '@/theme';
 import { crewPaths } from '../crewPaths';
+import { useEntrance } from '../entrance';
 import { useJoining } from '../hooks/useJoining';
 
 function Welcome(): ReactNode {
@@ -25,31 +26,29 @@ function Welcome(): ReactNode {
   );
 }
 
-function Progress({ fraction }: { fraction: number }): ReactNode {
-  const { t } = useTranslation();
-  const percent = Math.round(fraction * 100);
-  const label = fraction < 1 ? t('reader.code.unlocking', { percent }) : t('reader.code.fetching');
-  return (
-    <Column style={styles.progress}>
-      <Text variant="label" tone="muted" align="center" tabular aria-hidden>
-        {label}
-      </Text>
-      <Meter label={label} fraction={fraction} />
-    </Column>
-  );
+function labelAt(t: TFunction, progress: number | null): string {
+  if (progress === null) return t('reader.code.open');
+  const percent = Math.round(progress * 100);
+  return progress < 1 ? t('reader.code.unlocking', { percent }) : t('reader.code.fetching');
 }
 
 export function CodeScreen(): ReactNode {
   const { t } = useTranslation();
   const { '#': fragment } = useLocalSearchParams<{ '#'?: string }>();
-  const loaded = useReader((state) => state.loaded);
-  const following = useReader((state) => !!state.copy);
-  const codeLost = useReader((state) => state.codeLost);
+  // The router itself is not ready yet when this is the first screen.
+  const screen = useNavigation<{ setParams(params: object): void }>();
+  const loaded = useEntrance((state) => state.loaded);
+  const following = useEntrance((state) => !!state.copy);
+  const codeLost = useEntrance((state) => state.codeLost);
   const { text, type, progress, error, join, dialog } = useJoining();
   const [typing, setTyping] = useState(false);
 
+  const enter = useEntrance((state) => state.enter);
+  // While the code is being typed. Opening the purse tries again, and says so if it fails.
+  useEffect(() => void enter().catch(() => undefined), [enter]);
+
   const followLink = useEffectEvent((code: string) => {
-    router.setParams({ '#': '' });
+    screen.setParams({ '#': '' });
     void join(code);
   });
   useEffect(() => {
@@ -62,13 +61,7 @@ export function CodeScreen(): ReactNode {
       title={t(following ? 'reader.code.title' : 'reader.appName')}
       onBack={following ? () => goBack(crewPaths.home) : undefined}
       actions={<PreferencesButton />}
-      footer={
-        progress === null ? (
-          <Button label={t('reader.code.open')} onPress={submit} />
-        ) : (
-          <Progress fraction={progress} />
-        )
-      }
+      footer={<Button label={labelAt(t, progress)} busy={progress !== null} onPress={submit} />}
     >
       {/* With the keyboard open, the welcome would push the field out of view. */}
       {!typing && <Welcome />}
@@ -104,5 +97,4 @@ export function CodeScreen(): ReactNode {
 const styles = StyleSheet.create({
   welcome: { paddingVertical: space.sm },
   mark: { width: 96, height: 96, marginBottom: space.sm },
-  progress: { minHeight: size.mainButton, justifyContent: 'center' },
 });

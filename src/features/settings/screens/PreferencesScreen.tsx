@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ChoiceChips, Field, Screen } from '@/components/ui';
-import { chooseLocale } from '@/i18n/languages';
-import { useFormats, useTranslatorFor } from '@/i18n/LocaleProvider';
+import { useFormats, useLanguageRetry } from '@/i18n/LocaleProvider';
 import { goBack } from '@/navigation/goBack';
-import { useDevice, usePreferences, useToday } from '@/store/deviceContext';
+import { usePreferences, useToday } from '@/store/deviceContext';
 import { LanguageList } from '../components/LanguageList';
 
 const THEMES = [
@@ -17,9 +16,7 @@ export function PreferencesScreen(): ReactNode {
   const { t } = useTranslation();
   const { money, day } = useFormats();
   const { theme, language, update } = usePreferences((state) => state);
-  const { isError, refetch } = useTranslatorFor(
-    chooseLocale(language, useDevice().locales).language,
-  );
+  const retry = useLanguageRetry();
   const example = { amount: money(1_234_567, 'EUR'), day: day(useToday(), 'full') };
 
   return (
@@ -27,10 +24,10 @@ export function PreferencesScreen(): ReactNode {
       title={t('settings.title')}
       onBack={() => goBack('/')}
       footer={
-        isError && (
+        retry && (
           <>
             <Banner tone="danger" message={t('settings.language.failed')} />
-            <Button label={t('common.tryAgain')} onPress={() => void refetch()} />
+            <Button label={t('common.tryAgain')} onPress={retry} />
           </>
         )
       }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, Meter } from '@/components/ui';
+import { Card, EmptyState } from '@/components/ui';
+import { Meter } from '@/components/ui/Meter';
 import { useOpenPurse } from '@/store/openPurse';
 import { useSharingState } from '@/store/sharing/sharingContext';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, IconTile, Meter, Row, Text } from '@/components/ui';
+import { Button, Card, Column, IconTile, Row, Text } from '@/components/ui';
+import { Meter } from '@/components/ui/Meter';
 import type { ReceiptCount } from '@/core/sharing/push';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';

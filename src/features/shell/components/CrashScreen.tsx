@@ -1,7 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PurseChromeContext } from '@/components/purse';
+import { PurseChromeContext } from '@/components/purse/purseChrome';
 import { Button, EmptyState, Screen, type ButtonProps } from '@/components/ui';
 import { useDevice } from '@/store/deviceContext';
 

@@ -1,12 +1,11 @@
-import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { loadAsync } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
+import { ICON_FONT } from '@/components/ui';
 import type { DeviceServices } from '@/core/interfaces/services';
 import { WithPreferences } from '@/features/settings/components/WithPreferences';
 import { DeviceContext, PreferencesContext } from '@/store/deviceContext';
 import { createPreferencesStore } from '@/store/preferencesStore';
-
-// Most work is local, and must not wait for a connection. Calls to the relay say otherwise.
-const LOCAL = { networkMode: 'always' } as const;
+import { FONTS } from '@/theme';
 
 interface Props {
   services: DeviceServices;
@@ -15,18 +14,14 @@ interface Props {
 
 /** What every screen of both builds relies on. */
 export function DeviceProviders({ services, children }: Props): ReactNode {
-  const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: LOCAL, mutations: LOCAL } }),
-  );
   const [preferences] = useState(() => createPreferencesStore(services.settings));
-  useEffect(() => onlineManager.setEventListener(services.watchConnection), [services]);
+  // Ahead of the first screen, which would otherwise be drawn again when the fonts arrive.
+  useEffect(() => void loadAsync({ ...FONTS, ...ICON_FONT }).catch(() => undefined), []);
 
   return (
     <DeviceContext value={services}>
       <PreferencesContext value={preferences}>
-        <QueryClientProvider client={queries}>
-          <WithPreferences>{children}</WithPreferences>
-        </QueryClientProvider>
+        <WithPreferences>{children}</WithPreferences>
       </PreferencesContext>
     </DeviceContext>
   );

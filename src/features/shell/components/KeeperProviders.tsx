@@ -4,6 +4,7 @@ import { SharingProvider } from '@/features/sharing/components/SharingProvider';
 import { KeeperContext, PurseStoreContext } from '@/store/keeperContext';
 import { createPurseStore } from '@/store/purseStore';
 import { DeviceProviders } from './DeviceProviders';
+import { QueryProvider } from './QueryProvider';
 
 interface Props {
   services: KeeperServices;
@@ -18,7 +19,9 @@ export function KeeperProviders({ services, children }: Props): ReactNode {
     <DeviceProviders services={services}>
       <KeeperContext value={services}>
         <PurseStoreContext value={purses}>
-          <SharingProvider>{children}</SharingProvider>
+          <QueryProvider>
+            <SharingProvider>{children}</SharingProvider>
+          </QueryProvider>
         </PurseStoreContext>
       </KeeperContext>
     </DeviceProviders>

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { deleteTokenOf } from '@/core/sharing/keys';
 import { newId, problemOf, unwrap } from '@test/factories';
 import { standInRelay } from '../../../../dev/relay/standIn';
-import { createHttpRelay } from '../httpRelay';
+import { createHttpRelay } from '@test/httpRelay';
 
 const lookupId = 'a'.repeat(32);
 const writeToken = 'b'.repeat(64);

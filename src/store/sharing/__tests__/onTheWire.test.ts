@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { showCode } from '@/core/sharing/code';
-import { createHttpRelay } from '@/infrastructure/relay/httpRelay';
+import { createHttpRelay } from '@test/httpRelay';
 import { anExpense, aPerson, aPurse, aSnapshot } from '@test/factories';
 import { randomVoyage } from '../../../../dev/randomVoyage';
 import { standInRelay } from '../../../../dev/relay/standIn';

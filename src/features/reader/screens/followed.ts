@@ -1,0 +1,10 @@
+export { EntryScreen } from '@/features/ledger/screens/EntryScreen';
+export { LedgerScreen } from '@/features/ledger/screens/LedgerScreen';
+export { ReceiptScreen } from '@/features/receipts/screens/ReceiptScreen';
+export { StatementScreen } from '@/features/statement/screens/StatementScreen';
+export { CrewTabs } from './CrewTabs';
+export { FollowedLayout } from './FollowedLayout';
+export { NameScreen } from './NameScreen';
+export { ReceiptsScreen } from './ReceiptsScreen';
+export { SummaryScreen } from './SummaryScreen';
+export { YouScreen } from './YouScreen';
