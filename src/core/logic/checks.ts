@@ -4,7 +4,7 @@ import type { Person } from '@/core/models/person';
 import type { Voyage } from '@/core/models/purse';
 import { parseSnapshot, type Snapshot } from '@/core/models/snapshot';
 import { done, fail, type Result } from '@/core/result';
-import { atOnce, type Steps } from '@/core/steps';
+import { atOnce, between, type Steps } from '@/core/steps';
 import { sumBy } from './arithmetic';
 import { workOutBudget } from './budget';
 import { countDays } from './days';
@@ -12,6 +12,9 @@ import { amountOf } from './effects';
 import { figuresOf } from './figures';
 import { findEntry, findEntryOf, isFollowUp, personIdOf } from './ledger';
 import { lastDayAboard } from './roster';
+
+// Where a progress bar stands once the parts have been read.
+const PARSED = 0.7;
 
 type Check = (snapshot: Snapshot) => Result;
 
@@ -124,14 +127,23 @@ const CHECKS: Check[] = [
   checkMoneyBack,
 ];
 
+function* checkInSteps(snapshot: Snapshot): Steps<Result> {
+  for (const [index, check] of CHECKS.entries()) {
+    const result = check(snapshot);
+    if (!result.ok) return result;
+    yield (index + 1) / CHECKS.length;
+  }
+  return done;
+}
+
 /** The rules that hold between a snapshot's parts, whether it was edited, restored or received. */
-export const checkSnapshot: Check = (snapshot) => checkEach(CHECKS, (check) => check(snapshot));
+export const checkSnapshot: Check = (snapshot) => atOnce(checkInSteps(snapshot));
 
 /** The one way from outside data to a snapshot. */
 export function* readSnapshotInSteps(data: unknown): Steps<Result<Snapshot>> {
-  const parsed = yield* parseSnapshot(data);
+  const parsed = yield* between(0, PARSED, parseSnapshot(data));
   if (!parsed.ok) return parsed;
-  const checked = checkSnapshot(parsed.value);
+  const checked = yield* between(PARSED, 1, checkInSteps(parsed.value));
   return checked.ok ? parsed : checked;
 }
 

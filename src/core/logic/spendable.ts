@@ -1,7 +1,8 @@
 import type { Snapshot } from '@/core/models/snapshot';
 import { sumBy } from './arithmetic';
+import { byDate } from './days';
 import { figuresOf } from './figures';
-import { inLedgerOrder, strikesOf } from './ledger';
+import { strikesOf } from './ledger';
 import { memoize } from './memo';
 import { unpaidOf } from './tally';
 
@@ -10,10 +11,14 @@ export const creditsOwed = memoize((snapshot: Snapshot): ReadonlyMap<string, num
   const { people, followUps } = figuresOf(snapshot);
   const strikes = strikesOf(snapshot);
   const credited = new Map<string | null, number>();
-  for (const entry of inLedgerOrder(snapshot)) {
+  const events = snapshot.entries.filter(
+    (entry) =>
+      entry.kind === 'settlement' || (entry.kind === 'expense' && entry.reimburse === 'credit'),
+  );
+  for (const entry of events.sort(byDate)) {
     if (strikes.has(entry.id)) continue;
     if (entry.kind === 'settlement') credited.delete(entry.personId);
-    if (entry.kind === 'expense' && entry.reimburse === 'credit') {
+    if (entry.kind === 'expense') {
       const before = credited.get(entry.payerPersonId) ?? 0;
       credited.set(entry.payerPersonId, before + unpaidOf(entry, followUps));
     }

@@ -1,24 +1,22 @@
-import { asyncLoop, concatBytes } from '@noble/hashes/utils.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { Deflate, Inflate } from 'fflate';
+import type { Steps } from '@/core/steps';
 
-const WORK_BETWEEN_PAUSES_MS = 30;
-
-/** Feeds a stream in slices, with pauses in which a phone can draw and take taps. */
-function feed(stream: Deflate | Inflate, bytes: Uint8Array, sliceBytes: number): Promise<void> {
-  const slices = Math.ceil(bytes.length / sliceBytes);
-  return asyncLoop(slices, WORK_BETWEEN_PAUSES_MS, (index) =>
-    stream.push(bytes.subarray(index * sliceBytes, (index + 1) * sliceBytes), index === slices - 1),
-  );
+function* feed(stream: Deflate | Inflate, bytes: Uint8Array, sliceBytes: number): Steps<void> {
+  for (let start = 0; start < bytes.length; start += sliceBytes) {
+    yield start / bytes.length;
+    stream.push(bytes.subarray(start, start + sliceBytes), start + sliceBytes >= bytes.length);
+  }
 }
 
-export async function deflate(bytes: Uint8Array): Promise<Uint8Array> {
+export function* deflate(bytes: Uint8Array): Steps<Uint8Array> {
   const pieces: Uint8Array[] = [];
-  await feed(new Deflate((piece) => pieces.push(piece)), bytes, 65_536);
+  yield* feed(new Deflate((piece) => pieces.push(piece)), bytes, 65_536);
   return concatBytes(...pieces);
 }
 
-/** Rejects as soon as the output passes `maxBytes`. One slice can add about 4 MB at most. */
-export async function inflate(bytes: Uint8Array, maxBytes: number): Promise<Uint8Array> {
+/** Throws as soon as the output passes `maxBytes`. One slice can add about 4 MB at most. */
+export function* inflate(bytes: Uint8Array, maxBytes: number): Steps<Uint8Array> {
   const pieces: Uint8Array[] = [];
   let size = 0;
   const stream = new Inflate((piece) => {
@@ -26,6 +24,6 @@ export async function inflate(bytes: Uint8Array, maxBytes: number): Promise<Uint
     if (size > maxBytes) throw new RangeError(`Inflates to more than ${maxBytes} bytes`);
     pieces.push(piece);
   });
-  await feed(stream, bytes, 4096);
+  yield* feed(stream, bytes, 4096);
   return concatBytes(...pieces);
 }

@@ -40,7 +40,8 @@ export async function sealLedger(
   const shared: SharedLedger = { snapshot: { ...snapshot, inbound: [] }, skippedReceiptIds };
   const json = concatBytes(...(await withProgress(encodeJson(shared), pausing())));
   if (json.length > CAPS.inflatedLedger) return fail('tooLarge');
-  const sealed = sealEnvelope(keys, ledgerSubject(version), await deflate(json), randomBytes);
+  const deflated = await withProgress(deflate(json), pausing());
+  const sealed = sealEnvelope(keys, ledgerSubject(version), deflated, randomBytes);
   return sealed.length > CAPS.ledger ? fail('tooLarge') : succeed(sealed);
 }
 
@@ -53,7 +54,7 @@ export async function openLedger(
   const deflated = openEnvelope(keys, ledgerSubject(version), sealed);
   if (!deflated.ok) return deflated;
 
-  const content = await inflate(deflated.value, CAPS.inflatedLedger)
+  const content = await withProgress(inflate(deflated.value, CAPS.inflatedLedger), pausing())
     .then((json) => contentSchema.parse(JSON.parse(new TextDecoder().decode(json))))
     .catch(() => null);
   if (!content) return fail('cannotOpen');
