@@ -99,7 +99,7 @@ test('with no people it asks for one first, and a stale address shows a way back
   const snapshot = aSnapshot();
   await openPurse(user, snapshot);
   await user.tap('Add expense');
-  await user.sees('Add the crew first');
+  await user.sees('Who is aboard?');
   await page.goto(`/purse/${snapshot.purse.id}/reimburse?expenseId=gone`);
   await user.sees('Entry not found');
   await user.tap('Go back');

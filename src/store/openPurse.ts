@@ -19,14 +19,14 @@ export interface OpenPurse {
 }
 
 /**
- * The purse as one tab shows it. Providing the same context again would not do: React still runs
- * every component below it when the outer value changes.
+ * The purse as a part of the screen that lags behind shows it. Providing the same context again
+ * would not do: React still runs every component below it when the outer value changes.
  */
-export const TabPurseContext = createContext<OpenPurse | null>(null);
+export const DelayedPurseContext = createContext<OpenPurse | null>(null);
 
 export const [OpenPurseContext, useOpenPurse] = requiredContext<OpenPurse>(
   'an open purse',
-  TabPurseContext,
+  DelayedPurseContext,
 );
 
 export function useFigures(): Figures {

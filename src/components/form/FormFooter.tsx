@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Text } from '@/components/ui';
+import { Button } from '@/components/ui';
 import type { Result } from '@/core/result';
 import { useEnterKey } from './browserHabits';
+import { FieldErrorsNote } from './FieldErrorsNote';
 import { ProblemBanner } from './ProblemBanner';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useSaving } from './useSaving';
@@ -20,13 +21,13 @@ export interface FormOptions<Typed extends FieldValues, Values> {
 }
 
 /** A form's Save button, with its failure message and the question before discarding. */
-export function useFormFooter<Typed extends FieldValues, Values>(
+export function FormFooter<Typed extends FieldValues, Values>(
   options: FormOptions<Typed, Values>,
 ): ReactNode {
   const { form, onSave, saveLabel, confirmation } = options;
   const { t } = useTranslation();
   const { save, busy, problem } = useSaving();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(false);
   useDiscardGuard(isDirty && !saved && !!onSave, options.onDiscard);
 
@@ -43,11 +44,7 @@ export function useFormFooter<Typed extends FieldValues, Values>(
   return (
     <>
       <ProblemBanner problem={problem} />
-      {Object.keys(errors).length > 0 && (
-        <Text variant="small" tone="danger" align="center">
-          {t('common.checkFields')}
-        </Text>
-      )}
+      <FieldErrorsNote control={form.control} />
       <Button
         label={saveLabel ?? t('common.save')}
         busy={busy || saved}

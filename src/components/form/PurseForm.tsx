@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import type { Result } from '@/core/result';
 import { goBack } from '@/navigation/goBack';
 import { useOpenPurse, type OpenPurse } from '@/store/openPurse';
-import { useFormFooter, type FormOptions } from './useFormFooter';
+import { FormFooter, type FormOptions } from './FormFooter';
 
 export type Perform = NonNullable<OpenPurse['perform']>;
 
@@ -30,11 +30,7 @@ export function PurseForm<Typed extends FieldValues, Values>(
 ): ReactNode {
   const { t } = useTranslation();
   const { perform, paths } = useOpenPurse();
-  const saveControls = useFormFooter<Typed, Values>({
-    ...props,
-    onSave: perform && ((values) => props.onSave(values, perform)),
-    onSaved: props.onSaved ?? (() => goBack(paths.home)),
-  });
+
   const footer = (
     <>
       {props.summary}
@@ -43,7 +39,11 @@ export function PurseForm<Typed extends FieldValues, Values>(
           {t('common.sample.cannotSave')}
         </Text>
       )}
-      {saveControls}
+      <FormFooter<Typed, Values>
+        {...props}
+        onSave={perform && ((values) => props.onSave(values, perform))}
+        onSaved={props.onSaved ?? (() => goBack(paths.home))}
+      />
     </>
   );
   return (

@@ -1,11 +1,12 @@
+export { FieldErrorsNote } from './FieldErrorsNote';
 export { FormAmount } from './FormAmount';
 export { FormChoice, FormDate, FormSwitch, FormText } from './FormFields';
+export { FormFooter } from './FormFooter';
 export { FormReason } from './FormReason';
 export { ProblemBanner } from './ProblemBanner';
 export { PurseForm, type Perform } from './PurseForm';
 export { useCorrection } from './useCorrection';
 export { DiscardQuestionHost, useDiscardGuard } from './useDiscardGuard';
 export { useFieldRules, type FieldRule, type FieldRules } from './useFieldRules';
-export { useFormFooter } from './useFormFooter';
 export { useSaving } from './useSaving';
 export { useSchemaForm } from './useSchemaForm';

@@ -14,14 +14,14 @@ export function useSchemaForm<Typed extends FieldValues, Values>(
   });
 
   // An error can be mended from another field, and by itself only the edited one is checked again.
-  const {
-    subscribe,
-    trigger,
-    formState: { isSubmitted },
-  } = form;
-  useEffect(() => {
-    if (!isSubmitted) return undefined;
-    return subscribe({ formState: { values: true }, callback: () => void trigger() });
-  }, [isSubmitted, subscribe, trigger]);
+  const { subscribe, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ isSubmitted }) => void (isSubmitted && trigger()),
+      }),
+    [subscribe, trigger],
+  );
   return form;
 }

@@ -1,3 +1,4 @@
+export { BelowTheFold } from './BelowTheFold';
 export { CATEGORY_ICONS, KIND_ICONS, MONEY_ICONS } from './icons';
 export { Money, useMoney } from './Money';
 export { PersonAvatar } from './PersonAvatar';

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { corner, size, space, themedStyles, useIsWide } from '@/theme';
@@ -18,6 +18,32 @@ interface Props extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
   tabs: readonly TabFace[];
 }
 
+const Tab = memo(function Tab(
+  props: TabFace & { selected: boolean; onOpen(name: string): void },
+): ReactNode {
+  const { name, label, icon, selected, onOpen } = props;
+  const styles = useStyles();
+  const wide = useIsWide();
+  const tone = selected ? 'accent' : 'muted';
+
+  return (
+    <Tap
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      onPress={() => onOpen(name)}
+      style={[styles.tab, wide && styles.railTab]}
+    >
+      <View style={[styles.marker, selected && styles.marked]}>
+        <Icon name={icon} tone={tone} />
+      </View>
+      <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Tap>
+  );
+});
+
 /** Along the bottom of a phone, and a rail down the side of a tablet. */
 export function TabBar({ tabs, state, navigation }: Props): ReactNode {
   const styles = useStyles();
@@ -29,27 +55,14 @@ export function TabBar({ tabs, state, navigation }: Props): ReactNode {
       style={[styles.ground, wide ? styles.railEdge : styles.barEdge]}
     >
       <View role="tablist" style={wide ? styles.rail : styles.bar}>
-        {tabs.map(({ name, label, icon }) => {
-          const selected = state.routes[state.index]?.name === name;
-          const tone = selected ? 'accent' : 'muted';
-          return (
-            <Tap
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
-              style={[styles.tab, wide && styles.railTab]}
-            >
-              <View style={[styles.marker, selected && styles.marked]}>
-                <Icon name={icon} tone={tone} />
-              </View>
-              <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {label}
-              </Text>
-            </Tap>
-          );
-        })}
+        {tabs.map((tab) => (
+          <Tab
+            key={tab.name}
+            {...tab}
+            selected={state.routes[state.index]?.name === tab.name}
+            onOpen={navigation.navigate}
+          />
+        ))}
       </View>
     </SafeAreaView>
   );

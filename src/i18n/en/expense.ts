@@ -28,11 +28,6 @@ export const expense = {
     cash: 'Cash would be {{amount}} short. You can still save.',
     electronic: 'Electronic money would be {{amount}} short. You can still save.',
   },
-  noCrew: {
-    title: 'Add the crew first',
-    message: 'An expense is shared by the people aboard, so the purse needs at least one.',
-    action: 'Add people',
-  },
   duplicate: {
     title: 'Already entered?',
     message: 'The ledger has a similar expense of the same amount on that day.',

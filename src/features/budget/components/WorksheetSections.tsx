@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, FormText } from '@/components/form';
-import { useMoney } from '@/components/purse';
+import { BelowTheFold, useMoney } from '@/components/purse';
 import { ListCard, Section, SideBySide } from '@/components/ui';
 import { MEALS_ABOARD, RATED_CATEGORIES, type RatedCategory } from '@/core/models/category';
 import type { LiveWorksheet } from '../hooks/useWorksheet';
@@ -72,22 +72,26 @@ export function WorksheetSections({ sheet }: { sheet: LiveWorksheet }): ReactNod
             </Inset>
           </ListCard>
         </Section>
-        <Section title={t('budget.sections.boat')}>
-          <ListCard>{rowsOf(BOAT)}</ListCard>
-        </Section>
+        <BelowTheFold>
+          <Section title={t('budget.sections.boat')}>
+            <ListCard>{rowsOf(BOAT)}</ListCard>
+          </Section>
+        </BelowTheFold>
       </SideBySide>
-      <Section title={t('budget.sections.onTop')}>
-        <SideBySide>
-          <ListCard>
-            <TipRow sheet={sheet} />
-          </ListCard>
-          <ListCard>
-            <WorksheetRow sheet={sheet} category="contingency">
-              <Percentage sheet={sheet} category="contingency" />
-            </WorksheetRow>
-          </ListCard>
-        </SideBySide>
-      </Section>
+      <BelowTheFold>
+        <Section title={t('budget.sections.onTop')}>
+          <SideBySide>
+            <ListCard>
+              <TipRow sheet={sheet} />
+            </ListCard>
+            <ListCard>
+              <WorksheetRow sheet={sheet} category="contingency">
+                <Percentage sheet={sheet} category="contingency" />
+              </WorksheetRow>
+            </ListCard>
+          </SideBySide>
+        </Section>
+      </BelowTheFold>
     </>
   );
 }

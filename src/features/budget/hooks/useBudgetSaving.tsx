@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ProblemBanner, useDiscardGuard, useSaving } from '@/components/form';
+import { FieldErrorsNote, ProblemBanner, useDiscardGuard, useSaving } from '@/components/form';
 import { WhoIsAboard } from '@/components/purse';
-import { Text, useQuestion } from '@/components/ui';
+import { useQuestion } from '@/components/ui';
 import { saveBudget } from '@/core/actions/budget';
 import { issueBudgetRound } from '@/core/actions/budgetRound';
 import type { BudgetRound } from '@/core/logic/budget';
@@ -40,7 +40,7 @@ export function useBudgetSaving({ form, showAsSaved }: LiveWorksheet): BudgetSav
   const wordsFor = useOfferWords();
   const { save, busy, problem } = useSaving();
   const { ask, dialog } = useQuestion();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const unsaved = isDirty && !!perform;
 
   function accepts(round: BudgetRound): Promise<boolean | null> {
@@ -73,11 +73,7 @@ export function useBudgetSaving({ form, showAsSaved }: LiveWorksheet): BudgetSav
       <>
         <DiscardGuard unsaved={unsaved} />
         <ProblemBanner problem={problem} />
-        {Object.keys(errors).length > 0 && (
-          <Text variant="small" tone="danger" align="center">
-            {t('common.checkFields')}
-          </Text>
-        )}
+        <FieldErrorsNote control={form.control} />
         {dialog}
       </>
     ),

@@ -57,7 +57,8 @@ export function useSaveExpense(origin: ExpenseOrigin, draft: DraftKeeping): Save
     const steps = [record, withPhoto(expenseId, photo)];
     if (received) steps.push(closeInbound(received.id, 'added', expenseId));
     const saved = await perform(together(...steps), photo ? [photo] : []);
-    if (saved.ok) await draft.end();
+    // A draft that outlives its save is known by its id, so nothing waits for its removal.
+    if (saved.ok) void draft.end();
     return saved;
   };
 

@@ -1,9 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PurseScreen } from '@/components/purse';
-import { EmptyState } from '@/components/ui';
-import { useOpenPurse } from '@/store/openPurse';
+import { NoCrew } from '@/features/people/components/NoCrew';
+import { DelayedPurseContext, useOpenPurse } from '@/store/openPurse';
 import { DeadEnd } from '@/features/ledger/components/DeadEnd';
 import { ExpenseForm } from '../components/ExpenseForm';
 import { slotOf } from '../expenseDrafts';
@@ -20,7 +20,7 @@ function FormWithDraft({ title, origin }: { title: string; origin: ExpenseOrigin
 
 function ExpenseFrom(ids: OriginIds): ReactNode {
   const { t } = useTranslation();
-  const { snapshot, paths } = useOpenPurse();
+  const { snapshot } = useOpenPurse();
   // Found once, because saving strikes the original while the form is still on screen.
   const [origin] = useState(() => findOrigin(snapshot, ids));
   const title = t(ids.corrects ? 'common.correction.title' : 'expense.title');
@@ -29,20 +29,18 @@ function ExpenseFrom(ids: OriginIds): ReactNode {
   if (snapshot.people.length > 0) return <FormWithDraft title={title} origin={origin.value} />;
   return (
     <PurseScreen title={title}>
-      <EmptyState
-        icon="people-outline"
-        title={t('expense.noCrew.title')}
-        message={t('expense.noCrew.message')}
-        action={{
-          label: t('expense.noCrew.action'),
-          onPress: () => router.navigate(paths.addPeople()),
-        }}
-      />
+      <NoCrew />
     </PurseScreen>
   );
 }
 
 export function ExpenseScreen(): ReactNode {
   const { corrects, inboundId } = useLocalSearchParams<OriginIds>();
-  return <ExpenseFrom key={corrects ?? inboundId} {...{ corrects, inboundId }} />;
+  // A save closes the form, which need not be drawn again with the new purse first.
+  const purse = useDeferredValue(useOpenPurse());
+  const form = useMemo(
+    () => <ExpenseFrom key={corrects ?? inboundId} {...{ corrects, inboundId }} />,
+    [corrects, inboundId],
+  );
+  return <DelayedPurseContext value={purse}>{form}</DelayedPurseContext>;
 }

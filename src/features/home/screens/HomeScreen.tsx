@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { PurseTab } from '@/components/purse';
+import { memo, type ReactNode } from 'react';
+import { BelowTheFold, PurseTab } from '@/components/purse';
 import { Column, SideBySide } from '@/components/ui';
 import { BackupReminder } from '@/features/backup/components/BackupReminder';
 import { ForecastCard } from '@/features/forecast/components/ForecastCard';
@@ -14,7 +14,8 @@ import { PendingInbound, PocketWarnings } from '../components/Notices';
 import { Shortcuts } from '../components/Shortcuts';
 import { WhoOwes } from '../components/WhoOwes';
 
-export function HomeScreen(): ReactNode {
+// The router draws its first tab again on the way back to it.
+export const HomeScreen = memo(function HomeScreen(): ReactNode {
   const { snapshot, paths, viewer } = useOpenPurse();
   return (
     <PurseTab title={snapshot.purse.name} addsExpenses wide>
@@ -30,11 +31,13 @@ export function HomeScreen(): ReactNode {
         </Column>
         <Column gap="lg">
           <NextSteps />
-          <ForecastCard onTopUp={(perShare) => router.navigate(paths.round({ perShare }))} />
-          <CategoryBars />
+          <BelowTheFold>
+            <ForecastCard onTopUp={(perShare) => router.navigate(paths.round({ perShare }))} />
+            <CategoryBars />
+          </BelowTheFold>
         </Column>
       </SideBySide>
       <BackupReminder />
     </PurseTab>
   );
-}
+});

@@ -1,6 +1,7 @@
 import {
   use,
   useEffect,
+  useEffectEvent,
   useMemo,
   useRef,
   useState,
@@ -49,9 +50,10 @@ export function LedgerList({ lines, query, selectedId, header, empty, ...row }: 
   const [scrolled, setScrolled] = useState(false);
 
   const newestId = lines.at(-1)?.id;
-  useEffect(() => {
-    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
-  }, [newestId, query]);
+  const backToTop = useEffectEvent(() => {
+    if (scrolled) list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  });
+  useEffect(() => backToTop(), [newestId, query]);
 
   return (
     <SectionList

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Column, EmptyState, TextField } from '@/components/ui';
+import { Column, TextField } from '@/components/ui';
 import { LIMITS } from '@/core/models/limits';
 import { space } from '@/theme';
 import type { LedgerSearchState } from '../hooks/useLedgerSearch';
-import { FilterBar } from './FilterBar';
-import { FoundSummary } from './FoundSummary';
-import { LedgerList } from './LedgerList';
+import { SearchResults } from './SearchResults';
 
 interface Props {
   search: LedgerSearchState;
@@ -17,8 +15,8 @@ interface Props {
 
 export function SearchableLedger({ search, ...list }: Props): ReactNode {
   const { t } = useTranslation();
-  const { query, filter, lines, clear } = search;
-  const found = { lines, cashView: filter.cash };
+  const { query, setQuery, prepare, ...found } = search;
+
   return (
     <Column gap="none" grow>
       <View style={styles.search}>
@@ -35,30 +33,11 @@ export function SearchableLedger({ search, ...list }: Props): ReactNode {
           autoCorrect={false}
           maxLength={LIMITS.textLength}
           value={query}
-          onFocus={search.prepare}
-          onChangeText={search.setQuery}
+          onFocus={prepare}
+          onChangeText={setQuery}
         />
       </View>
-      <LedgerList
-        {...list}
-        {...found}
-        query={query}
-        header={
-          <>
-            <FilterBar filter={filter} onChange={search.setFilter} />
-            {search.narrowed && lines.length > 0 && <FoundSummary {...found} onClear={clear} />}
-          </>
-        }
-        empty={
-          <EmptyState
-            icon="search-outline"
-            tone="muted"
-            title={t('ledger.noMatch.title')}
-            message={t('ledger.noMatch.message')}
-            action={{ label: t('ledger.found.clear'), kind: 'secondary', onPress: clear }}
-          />
-        }
-      />
+      <SearchResults {...list} {...found} />
     </Column>
   );
 }

@@ -1,23 +1,27 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LedgerLine } from '@/core/logic/journal';
-import { filterLines, isFiltering, NO_FILTER, type LedgerFilter } from '@/core/logic/ledgerFilter';
+import { filterLines, NO_FILTER, type LedgerFilter } from '@/core/logic/ledgerFilter';
 import { pausing, withProgress } from '@/core/steps';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { createSearch } from '../search';
 
-export interface LedgerSearchState {
-  query: string;
-  setQuery(query: string): void;
+export interface Found {
+  /** The query that the lines answer. It may lag behind, so that typing never waits for the list. */
+  sought: string;
+  /** In ledger order. */
+  lines: readonly LedgerLine[];
   filter: LedgerFilter;
   setFilter(filter: LedgerFilter): void;
   clear(): void;
+}
+
+export interface LedgerSearchState extends Found {
+  query: string;
+  setQuery(query: string): void;
   /** For the moment between reaching for the search field and typing in it. */
   prepare(): void;
-  narrowed: boolean;
-  /** In ledger order. They may lag behind the query, so that typing never waits for the list. */
-  lines: readonly LedgerLine[];
 }
 
 export function useLedgerSearch(): LedgerSearchState {
@@ -32,12 +36,11 @@ export function useLedgerSearch(): LedgerSearchState {
   const filtered = useMemo(() => filterLines(snapshot, filter), [snapshot, filter]);
   const lines = useMemo(() => search.find(filtered, sought), [search, filtered, sought]);
 
-  function clear(): void {
+  const clear = useCallback(() => {
     setQuery('');
     setFilter(NO_FILTER);
-  }
+  }, []);
 
   const prepare = (): void => void withProgress(search.prepare(), pausing());
-  const narrowed = sought !== '' || isFiltering(filter);
-  return { query, setQuery, filter, setFilter, clear, prepare, narrowed, lines };
+  return { query, setQuery, filter, setFilter, clear, prepare, sought, lines };
 }

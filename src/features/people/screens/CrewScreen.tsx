@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KIND_ICONS, PurseTab } from '@/components/purse';
+import { BelowTheFold, KIND_ICONS, PurseTab } from '@/components/purse';
 import { Button, ListCard, Section, SideBySide } from '@/components/ui';
 import { RoundList } from '@/features/rounds/components/RoundList';
 import { useFigures, useOpenPurse } from '@/store/openPurse';
@@ -48,7 +48,9 @@ export function CrewScreen(): ReactNode {
           </ListCard>
         </Section>
         <Section title={t('rounds.section')} action={wide ? newRound : undefined}>
-          <RoundList />
+          <BelowTheFold>
+            <RoundList />
+          </BelowTheFold>
         </Section>
       </SideBySide>
     </PurseTab>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormFooter } from '@/components/form';
+import { FormFooter } from '@/components/form';
 import { Screen } from '@/components/ui';
 import { addDays } from '@/core/logic/days';
 import { startFrom } from '@/core/logic/nextVoyage';
@@ -49,12 +49,14 @@ export function NewPurseScreen(): ReactNode {
     return source.ok ? putPurse(startFrom(source.value, purse, newId)) : source;
   }
 
-  const footer = useFormFooter({
-    form,
-    saveLabel: t('purses.create'),
-    onSave: create,
-    onSaved: () => router.replace(keeperPaths(id).home),
-  });
+  const footer = (
+    <FormFooter
+      form={form}
+      saveLabel={t('purses.create')}
+      onSave={create}
+      onSaved={() => router.replace(keeperPaths(id).home)}
+    />
+  );
 
   return (
     <Screen title={t('purses.new')} onBack={() => goBack('/')} footer={footer}>

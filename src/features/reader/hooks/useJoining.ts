@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStore, useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import { useQuestion } from '@/components/ui';
 import type { Problem } from '@/core/result';
 import { readCode, showCode, type CodeProblem } from '@/core/sharing/code';
@@ -14,7 +14,7 @@ interface Joining {
   text: string;
   type(text: string): void;
   /** From 0 to 1 while the key is derived, and 1 while the purse is fetched. */
-  progress: number | null;
+  progress: StoreApi<number | null>;
   error: string | undefined;
   join(input: string): Promise<void>;
   dialog: ReactNode;
@@ -28,9 +28,8 @@ export function useJoining(): Joining {
   const follow = useEntrance((state) => state.follow);
   const [text, setText] = useState('');
   // A store's changes are drawn at once. In Chromium, plain state would wait out the derivation.
-  const [progressStore] = useState(() => createStore<number | null>(() => null));
-  const progress = useStore(progressStore);
-  const setProgress = progressStore.setState;
+  const [progress] = useState(() => createStore<number | null>(() => null));
+  const setProgress = progress.setState;
   const [problem, setProblem] = useState<Problem<CodeProblem | JoinProblem>>();
 
   // Only the latest attempt counts, and none does once the screen is left.

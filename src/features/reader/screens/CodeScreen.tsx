@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import type { TFunction } from 'i18next';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 import { Banner, Button, Column, Icon, Row, Screen, Text, TextField } from '@/components/ui';
 import { PreferencesButton } from '@/features/settings/components/PreferencesLinks';
 import { goBack } from '@/navigation/goBack';
@@ -26,10 +26,15 @@ function Welcome(): ReactNode {
   );
 }
 
-function labelAt(t: TFunction, progress: number | null): string {
-  if (progress === null) return t('reader.code.open');
-  const percent = Math.round(progress * 100);
-  return progress < 1 ? t('reader.code.unlocking', { percent }) : t('reader.code.fetching');
+/** On its own, so that progress does not draw the whole screen again and slow the work down. */
+function OpenButton(props: { progress: StoreApi<number | null>; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const fraction = useStore(props.progress);
+  if (fraction === null) return <Button label={t('reader.code.open')} onPress={props.onPress} />;
+
+  const percent = Math.round(fraction * 100);
+  const label = fraction < 1 ? t('reader.code.unlocking', { percent }) : t('reader.code.fetching');
+  return <Button label={label} busy />;
 }
 
 export function CodeScreen(): ReactNode {
@@ -41,6 +46,7 @@ export function CodeScreen(): ReactNode {
   const following = useEntrance((state) => !!state.copy);
   const codeLost = useEntrance((state) => state.codeLost);
   const { text, type, progress, error, join, dialog } = useJoining();
+  const busy = useStore(progress, (fraction) => fraction !== null);
   const [typing, setTyping] = useState(false);
 
   const enter = useEntrance((state) => state.enter);
@@ -61,7 +67,7 @@ export function CodeScreen(): ReactNode {
       title={t(following ? 'reader.code.title' : 'reader.appName')}
       onBack={following ? () => goBack(crewPaths.home) : undefined}
       actions={<PreferencesButton />}
-      footer={<Button label={labelAt(t, progress)} busy={progress !== null} onPress={submit} />}
+      footer={<OpenButton progress={progress} onPress={submit} />}
     >
       {/* With the keyboard open, the welcome would push the field out of view. */}
       {!typing && <Welcome />}
@@ -73,7 +79,7 @@ export function CodeScreen(): ReactNode {
         large
         value={text}
         error={error}
-        readOnly={progress !== null}
+        readOnly={busy}
         onFocus={() => setTyping(true)}
         onChangeText={type}
         onSubmitEditing={submit}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PurseTab } from '@/components/purse';
+import { BelowTheFold, PurseTab } from '@/components/purse';
 import { Column, SideBySide } from '@/components/ui';
 import { ForecastCard } from '@/features/forecast/components/ForecastCard';
 import { BalanceCard } from '@/features/home/components/BalanceCard';
@@ -17,8 +17,10 @@ export function SummaryScreen(): ReactNode {
           <WhoOwes />
         </Column>
         <Column gap="lg">
-          <ForecastCard />
-          <CategoryBars />
+          <BelowTheFold>
+            <ForecastCard />
+            <CategoryBars />
+          </BelowTheFold>
         </Column>
       </SideBySide>
     </PurseTab>

@@ -2,30 +2,31 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { TabBar, type TabFace } from '@/components/ui';
-import { TabPurseContext, useOpenPurse } from '@/store/openPurse';
+import { DelayedPurseContext, useOpenPurse, type OpenPurse } from '@/store/openPurse';
 import { useIsWide } from '@/theme';
 
 // Time for a form to close.
 const CATCH_UP_AFTER_MS = 600;
 
-/** A hidden tab takes in a change a little later, so that a save never waits for it. */
+/** A hidden tab is built, and takes in a change, a little later, so that nothing waits for it. */
 function LateWhileHidden({ children }: { children: ReactNode }): ReactNode {
   const purse = useOpenPurse();
-  const [shown, show] = useState(purse);
+  const [shown, show] = useState<OpenPurse | null>(null);
   if (useIsFocused() && shown !== purse) show(purse);
+
   useEffect(() => {
     if (shown === purse) return undefined;
     const timer = setTimeout(() => startTransition(() => show(purse)), CATCH_UP_AFTER_MS);
     return () => clearTimeout(timer);
   }, [shown, purse]);
-  return <TabPurseContext value={shown}>{children}</TabPurseContext>;
+  return shown && <DelayedPurseContext value={shown}>{children}</DelayedPurseContext>;
 }
 
 export function TabNavigator({ tabs }: { tabs: readonly TabFace[] }): ReactNode {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition }}
+      screenOptions={{ headerShown: false, lazy: false, tabBarPosition }}
       screenLayout={({ children }) => <LateWhileHidden>{children}</LateWhileHidden>}
       tabBar={({ state, navigation }) => <TabBar {...{ tabs, state, navigation }} />}
     />

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '@/components/purse';
 import { Column, EmptyState } from '@/components/ui';
 import { statementOf } from '@/core/logic/personStatement';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -32,10 +33,12 @@ export function PersonStatement({ personId }: { personId: string }): ReactNode {
   return (
     <Column key={personId} gap="lg">
       <Standing statement={statement} words={words} />
-      {words.sums.map((sum) => (
-        <SumCard key={sum.key} sum={sum} />
-      ))}
-      <ShareStatement statement={statement} />
+      <BelowTheFold>
+        {words.sums.map((sum) => (
+          <SumCard key={sum.key} sum={sum} />
+        ))}
+        <ShareStatement statement={statement} />
+      </BelowTheFold>
     </Column>
   );
 }
