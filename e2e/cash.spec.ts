@@ -69,7 +69,7 @@ test('a withdrawal takes at most 3 taps, and overdrawing warns but saves', async
 
   await user.tap('Move money');
   await user.type('Amount', '150');
-  await user.sees('takes the electronic money below zero, to −€50.00');
+  await user.sees('Electronic money would be €50.00 short');
   await user.tap('Save');
   await user.sees('Electronic money is below zero');
   await expect(user.byId('balance')).toHaveText('€300.00');

@@ -3,6 +3,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, FloatingAdd, IconButton, type ButtonProps } from './Button';
 export { Card, ListCard, Rule } from './Card';
+export { CardHeading } from './CardHeading';
 export { Chip, ChoiceChips, type Choice, type ChoiceChipsProps } from './Chips';
 export { DateField } from './DateField';
 export type { DateFieldProps } from './dateFieldProps';

@@ -5,7 +5,7 @@ import type { Snapshot } from '@/core/models/snapshot';
 import { sumBy } from './arithmetic';
 import { spendingAgainstBudget, spendingGroupOf, type CategorySpending } from './budget';
 import { addDays, countDays } from './days';
-import { figuresOf } from './figures';
+import { netCostOf } from './entryLinks';
 import { strikesOf } from './ledger';
 import { memoize } from './memo';
 import { stretchOn } from './roster';
@@ -32,15 +32,13 @@ export const daysOf = memoize(({ startDate, endDate }: Voyage): Day[] =>
 
 function everydaySpending(snapshot: Snapshot): VoyageDay[] {
   const strikes = strikesOf(snapshot);
-  const { followUps } = figuresOf(snapshot);
   const spent = new Map<Day, number>();
   for (const entry of snapshot.entries) {
     if (entry.kind !== 'expense' || entry.spread || strikes.has(entry.id)) continue;
     const stocksTheBoat =
       entry.date === snapshot.purse.startDate && spendingGroupOf(entry.category) === 'provisions';
     if (stocksTheBoat || PAID_ONCE.includes(entry.category)) continue;
-    const cost = entry.amount - (followUps.get(entry.id)?.moneyBack ?? 0);
-    spent.set(entry.date, (spent.get(entry.date) ?? 0) + cost);
+    spent.set(entry.date, (spent.get(entry.date) ?? 0) + netCostOf(snapshot, entry));
   }
   return daysOf(snapshot.purse).map((day) => ({
     day,

@@ -15,6 +15,12 @@ export interface Due {
   superseded: boolean;
 }
 
+export function stateOfDue({ due, paid, owed }: Due): 'lowered' | 'owes' | 'settled' | 'paid' {
+  if (due <= 0) return 'lowered';
+  if (owed > 0) return 'owes';
+  return paid < due ? 'settled' : 'paid';
+}
+
 export interface RoundFigures {
   round: Round;
   /** For those aboard on its date, in crew order. */

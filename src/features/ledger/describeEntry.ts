@@ -31,7 +31,7 @@ export function personOf(snapshot: Snapshot, entry: Entry): Person | undefined {
   return personId ? snapshot.people.find(({ id }) => id === personId) : undefined;
 }
 
-const expenseTitle = (t: TFunction, expense: Expense): string =>
+export const expenseTitle = (t: TFunction, expense: Expense): string =>
   expense.description.trim() || t(`terms.category.${expense.category}`);
 
 function payerWords(t: TFunction, { payer }: Expense, name: string): string {

@@ -6,13 +6,13 @@ import { mapInSteps, type Steps } from '@/core/steps';
 import type { Formats } from '@/core/text/formats';
 import { parseAmount } from '@/core/text/numbers';
 import { foldText } from '@/core/text/words';
+import { remembering } from '@/i18n/remembering';
 import { entryPhrases } from './describeEntry';
 import { describeNote } from './describeNote';
-import { remembering } from './remembering';
 
 export interface LedgerSearch {
   /** Keeps the lines that have every word of a query, in their text or as their amount. */
-  find(lines: readonly LedgerLine[], query: string): readonly LedgerLine[];
+  find<Line extends LedgerLine>(lines: readonly Line[], query: string): readonly Line[];
   /** Words every line ahead of time, which `find` would otherwise do at the first key. */
   prepare(): Steps<unknown>;
 }

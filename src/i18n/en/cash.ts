@@ -7,10 +7,6 @@ export const cash = {
     now: { cash: 'Cash now', electronic: 'Electronic now' },
     after: { cash: 'Cash afterwards', electronic: 'Electronic afterwards' },
   },
-  overdrawn: {
-    cash: 'This takes the cash below zero, to {{amount}}. You can still save it.',
-    electronic: 'This takes the electronic money below zero, to {{amount}}. You can still save it.',
-  },
   count: {
     title: 'Count cash',
     counted: 'Counted',

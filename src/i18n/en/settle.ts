@@ -68,7 +68,6 @@ export const settle = {
       payment: 'Add the payment',
       moneyBack: 'Add money back',
       whichExpense: 'Money back on which expense?',
-      older: 'Find an older one in the ledger',
     },
   },
   form: {

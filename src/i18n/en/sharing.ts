@@ -79,7 +79,6 @@ export const sharing = {
     skipped_one: '{{count}} receipt skipped',
     skipped_other: '{{count}} receipts skipped',
     why: 'A shared purse holds 20 MB, so the oldest photos are left out, as are any that are missing or too large. The crew still see these expenses.',
-    showMore: 'Show more',
   },
   newCode: {
     section: 'Access',

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Column, IconTile, Row, Text } from '@/components/ui';
+import { TaskProgress } from '@/components/task/TaskProgress';
+import { useLongTask } from '@/components/task/useLongTask';
+import { Banner, Button, Card, CardHeading } from '@/components/ui';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useDevice } from '@/store/deviceContext';
 import { useOpenPurse } from '@/store/openPurse';
 import { useSharingActions } from '@/store/sharing/sharingContext';
 import { backupProblemText } from '../backupProblemText';
 import { useLastBackup } from '../hooks/useLastBackup';
-import { useLongTask } from '../hooks/useLongTask';
 import { shareBackup } from '../shareBackup';
-import { TaskProgress } from './TaskProgress';
 
 export function BackupCard(): ReactNode {
   const { t } = useTranslation();
@@ -31,15 +31,11 @@ export function BackupCard(): ReactNode {
 
   return (
     <Card>
-      <Row gap="md" align="start">
-        <IconTile name="archive-outline" />
-        <Column gap="none" grow>
-          <Text variant="strong">{t('backup.make.title')}</Text>
-          <Text variant="small" tone="muted">
-            {t('backup.make.about')}
-          </Text>
-        </Column>
-      </Row>
+      <CardHeading
+        icon="archive-outline"
+        title={t('backup.make.title')}
+        detail={t('backup.make.about')}
+      />
       {last !== undefined && (
         <Banner
           tone={last && !reminder ? 'accent' : 'muted'}

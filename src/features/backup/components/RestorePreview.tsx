@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TaskProgress } from '@/components/task/TaskProgress';
 import { Banner, Button, Section, useQuestion } from '@/components/ui';
 import { countEntriesLost } from '@/core/backup/lastBackup';
 import { problemText } from '@/i18n/translator';
@@ -8,7 +9,6 @@ import type { RestorePlan } from '../hooks/useChosenBackup';
 import { useRestore } from '../hooks/useRestore';
 import { PurseFacts } from './PurseFacts';
 import { RestoreFrame } from './RestoreFrame';
-import { TaskProgress } from './TaskProgress';
 
 function consequenceOf(t: TFunction, { backup, replaces }: RestorePlan): string {
   if (!replaces) return t('backup.restore.adds');

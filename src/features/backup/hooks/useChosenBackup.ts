@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useLongTask } from '@/components/task/useLongTask';
 import type { BackupResult } from '@/core/backup/format';
 import type { Progress } from '@/core/steps';
 import { readBackup, type Backup } from '@/core/backup/readBackup';
@@ -6,7 +7,6 @@ import type { SeekableFile } from '@/core/interfaces/documents';
 import type { Snapshot } from '@/core/models/snapshot';
 import { fail, succeed } from '@/core/result';
 import { useKeeperServices, usePurses } from '@/store/keeperContext';
-import { useLongTask } from './useLongTask';
 
 export interface RestorePlan {
   backup: Backup;

@@ -1,6 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSaving } from '@/components/form';
+import { useLongTask } from '@/components/task/useLongTask';
 import type { Progress } from '@/core/steps';
 import { BOOKS_SHARE } from '@/core/backup/format';
 import { recordBackup } from '@/core/backup/lastBackup';
@@ -10,7 +11,6 @@ import { keeperPaths } from '@/navigation/paths';
 import { useDevice } from '@/store/deviceContext';
 import { usePurses } from '@/store/keeperContext';
 import { useSharingActions } from '@/store/sharing/sharingContext';
-import { useLongTask } from './useLongTask';
 
 interface Restoring {
   fraction: number | null;

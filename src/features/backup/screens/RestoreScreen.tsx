@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TaskProgress } from '@/components/task/TaskProgress';
 import { Card, Column, EmptyState, Text } from '@/components/ui';
 import { BACKUP_LIMITS } from '@/core/backup/format';
 import { backupProblemText } from '../backupProblemText';
 import { RestoreFrame } from '../components/RestoreFrame';
 import { RestorePreview } from '../components/RestorePreview';
-import { TaskProgress } from '../components/TaskProgress';
 import { useChosenBackup } from '../hooks/useChosenBackup';
 
 export function RestoreScreen(): ReactNode {

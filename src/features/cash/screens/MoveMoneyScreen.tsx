@@ -12,14 +12,12 @@ import {
   useFieldRules,
   useSchemaForm,
 } from '@/components/form';
-import { Money, MONEY_ICONS, useMoney } from '@/components/purse';
+import { Money, MONEY_ICONS, ShortPocket, useMoney } from '@/components/purse';
 import { Card, FigureRow } from '@/components/ui';
-import { POCKETS } from '@/core/logic/effects';
+import { effectOn, POCKETS, type Pocket } from '@/core/logic/effects';
 import { IfCorrectable } from '@/features/ledger/components/IfCorrectable';
 import { useNewId, useToday } from '@/store/deviceContext';
 import { useFigures } from '@/store/openPurse';
-import { OverdrawnWarning } from '../components/OverdrawnWarning';
-import { pocketsWithout } from '../pockets';
 
 function MoveMoneyForm(): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +27,7 @@ function MoveMoneyForm(): ReactNode {
   const id = useNewId();
   const today = useToday();
   const { original, reasonRule, recordOrCorrect } = useCorrection('transfer');
-  const [before] = useState(() => pocketsWithout(figures, original));
+  const [opened] = useState(figures);
 
   const amountRule = rules.amount({ currency });
   const form = useSchemaForm(
@@ -48,13 +46,22 @@ function MoveMoneyForm(): ReactNode {
   );
   const { control } = form;
   const [typedAmount, into] = useWatch({ control, name: ['amount', 'into'] });
-  const intoCash = (amountRule.safeParse(typedAmount).data ?? 0) * (into === 'cash' ? 1 : -1);
-  const change = { cash: intoCash, electronic: -intoCash };
+  const taken = amountRule.safeParse(typedAmount).data ?? 0;
+  const afterwards = (pocket: Pocket): number =>
+    opened[pocket] -
+    (original ? effectOn(pocket, original) : 0) +
+    (pocket === into ? taken : -taken);
 
   return (
     <PurseForm
       title={t(original ? 'common.correction.title' : 'cash.move.title')}
       form={form}
+      summary={
+        <ShortPocket
+          pocket={into === 'cash' ? 'electronic' : 'cash'}
+          {...{ id, taken, original }}
+        />
+      }
       onSave={({ reason, ...transfer }, perform) =>
         perform(recordOrCorrect({ id, kind: 'transfer', ...transfer }, reason))
       }
@@ -71,13 +78,12 @@ function MoveMoneyForm(): ReactNode {
           icon: MONEY_ICONS[value],
         }))}
       />
-      <OverdrawnWarning {...{ before, change }} />
       <FormDate control={control} name="date" label={t('common.date')} />
       {original && <FormReason control={control} name="reason" />}
       <Card>
         {POCKETS.map((pocket) => (
-          <FigureRow key={pocket} label={t(`cash.move.${intoCash ? 'after' : 'now'}.${pocket}`)}>
-            <Money amount={intoCash ? before[pocket] + change[pocket] : figures[pocket]} />
+          <FigureRow key={pocket} label={t(`cash.move.${taken ? 'after' : 'now'}.${pocket}`)}>
+            <Money amount={taken ? afterwards(pocket) : figures[pocket]} />
           </FigureRow>
         ))}
       </Card>

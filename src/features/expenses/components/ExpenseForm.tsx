@@ -9,7 +9,7 @@ import {
   FormText,
   PurseForm,
 } from '@/components/form';
-import { WhoIsAboard } from '@/components/purse';
+import { ShortPocket, WhoIsAboard } from '@/components/purse';
 import { Banner } from '@/components/ui';
 import { cashToHandOver } from '@/core/actions/expenses';
 import { findReceipt } from '@/core/logic/ledger';
@@ -25,7 +25,6 @@ import { CarryOver } from './CarryOver';
 import { CategoryField } from './CategoryField';
 import { PayerField } from './PayerField';
 import { ReceiptField } from './ReceiptField';
-import { ShortPocket } from './ShortPocket';
 
 interface Props {
   title: string;

@@ -12,7 +12,13 @@ import {
   useFieldRules,
   useSchemaForm,
 } from '@/components/form';
-import { MONEY_ICONS, PersonAvatar, useMoney } from '@/components/purse';
+import {
+  MONEY_ICONS,
+  personChoice,
+  ShortPocket,
+  useMethodChoices,
+  useMoney,
+} from '@/components/purse';
 import { Column, Text, type Choice } from '@/components/ui';
 import { POCKETS } from '@/core/logic/effects';
 import { followUpCap } from '@/core/logic/expenses';
@@ -23,7 +29,6 @@ import { useOpenPurse } from '@/store/openPurse';
 import { PURSE_PAYERS } from '../expenseForm';
 import { useTypedAmount } from '../hooks/useTypedAmount';
 import { ExpenseCard } from './ExpenseCard';
-import { ShortPocket } from './ShortPocket';
 
 interface Props {
   title: string;
@@ -42,6 +47,7 @@ export function FollowUpForm({ title, kind, expense }: Props): ReactNode {
   const { original, reasonRule, recordOrCorrect } = useCorrection(kind);
   const [cap] = useState(() => followUpCap(snapshot, expense, kind, original?.id));
   const payer = snapshot.people.find((person) => person.id === expense.payerPersonId);
+  const methods = useMethodChoices();
   const reimbursing = kind === 'reimbursement';
 
   const form = useSchemaForm(
@@ -75,10 +81,7 @@ export function FollowUpForm({ title, kind, expense }: Props): ReactNode {
     label: t(`expense.payer.${value}`),
     icon: MONEY_ICONS[value],
   }));
-  if (payer) {
-    const leading = <PersonAvatar person={payer} small />;
-    destinations.push({ value: 'payer', label: payer.name, leading });
-  }
+  if (payer) destinations.push({ ...personChoice(payer), value: 'payer' });
 
   return (
     <PurseForm
@@ -110,11 +113,7 @@ export function FollowUpForm({ title, kind, expense }: Props): ReactNode {
           control={control}
           name="method"
           label={t('expense.followUp.reimbursement.way', { name: payer?.name ?? '' })}
-          choices={METHODS.map((value) => ({
-            value,
-            label: t(`terms.method.${value}`),
-            icon: MONEY_ICONS[value],
-          }))}
+          choices={methods}
         />
       ) : (
         <FormChoice

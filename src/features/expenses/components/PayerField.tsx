@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MONEY_ICONS, PersonAvatar } from '@/components/purse';
-import { Button, ChoiceChips, ListCard, Text, Row, Sheet, type Choice } from '@/components/ui';
+import { MONEY_ICONS, PersonAvatar, personChoice } from '@/components/purse';
+import { Button, ChoiceChips, ListCard, Row, Sheet, Text, type Choice } from '@/components/ui';
 import { useOpenPurse } from '@/store/openPurse';
 import { space } from '@/theme';
 import { PURSE_PAYERS, typedExpenseSchema, type ExpenseFormState } from '../expenseForm';
@@ -28,13 +28,7 @@ export function PayerField({ control }: Pick<ExpenseFormState, 'control'>): Reac
       label: t(`expense.payer.${pocket}`),
       icon: MONEY_ICONS[pocket],
     })),
-    ...people
-      .filter((person) => crewFits || person === payer)
-      .map((person) => ({
-        value: person.id,
-        label: person.name,
-        leading: <PersonAvatar person={person} small />,
-      })),
+    ...people.filter((person) => crewFits || person === payer).map(personChoice),
   ];
   if (!crewFits) {
     choices.push({ value: FROM_LIST, label: t('expense.payer.person'), icon: 'people-outline' });

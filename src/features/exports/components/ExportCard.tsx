@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Column, IconTile, Row, Text, type IconName } from '@/components/ui';
+import { TaskProgress } from '@/components/task/TaskProgress';
+import { useLongTask } from '@/components/task/useLongTask';
+import { Banner, Button, Card, CardHeading, type IconName } from '@/components/ui';
 import type { Progress } from '@/core/steps';
 import { storageFailure } from '@/core/storageFailure';
-import { TaskProgress } from '@/features/backup/components/TaskProgress';
-import { useLongTask } from '@/features/backup/hooks/useLongTask';
 import { useOpenPurse } from '@/store/openPurse';
 
 interface Props {
@@ -31,15 +31,11 @@ export function ExportCard({ format, icon, share, children }: Props): ReactNode 
 
   return (
     <Card testID={`export-${format}`}>
-      <Row gap="md" align="start">
-        <IconTile name={icon} />
-        <Column gap="none" grow>
-          <Text variant="strong">{t(`exports.${format}.title`)}</Text>
-          <Text variant="small" tone="muted">
-            {t(`exports.${format}.about`)}
-          </Text>
-        </Column>
-      </Row>
+      <CardHeading
+        icon={icon}
+        title={t(`exports.${format}.title`)}
+        detail={t(`exports.${format}.about`)}
+      />
       {children}
       {failure && <Banner tone="danger" message={failure} />}
       {!!fraction && <TaskProgress label={t('exports.working')} fraction={fraction} />}

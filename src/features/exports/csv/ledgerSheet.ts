@@ -10,7 +10,7 @@ import { between, mapInSteps, type Steps } from '@/core/steps';
 import { fileName } from '@/core/text/fileName';
 import type { Formats } from '@/core/text/formats';
 import { entryPhrases, personOf } from '@/features/ledger/describeEntry';
-import { remembering } from '@/features/ledger/remembering';
+import { remembering } from '@/i18n/remembering';
 import { writeCsv, type Cell } from './writeCsv';
 
 const COLUMNS = [

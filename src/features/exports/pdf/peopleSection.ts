@@ -1,6 +1,7 @@
 import { sumBy } from '@/core/logic/arithmetic';
 import type { PersonFigures } from '@/core/logic/figures';
 import { lastDayAboard } from '@/core/logic/roster';
+import { directionOf } from '@/core/logic/settling';
 import type { Person } from '@/core/models/person';
 import { html, table, type Markup } from '../html';
 import { figureColumns, type Wording } from './wording';
@@ -48,7 +49,7 @@ export function netsSection(wording: Wording): Markup {
 
 function outcomeWords({ t, money }: Wording, remaining: number): Markup {
   if (remaining === 0) return html`<span class="quiet">${t('terms.direction.even')}</span>`;
-  const direction = remaining > 0 ? 'toPerson' : 'toPurse';
+  const direction = directionOf(remaining);
   return html`<b
     >${t(`exports.pdf.people.${direction}`, { amount: money(Math.abs(remaining)) })}</b
   >`;

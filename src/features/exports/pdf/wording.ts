@@ -5,7 +5,7 @@ import { currencyDigits } from '@/core/models/currency';
 import type { Day } from '@/core/models/primitives';
 import type { Snapshot } from '@/core/models/snapshot';
 import type { Formats } from '@/core/text/formats';
-import { remembering } from '@/features/ledger/remembering';
+import { remembering } from '@/i18n/remembering';
 import type { TableColumn } from '../html';
 
 /** What every section of the statement writes with. */

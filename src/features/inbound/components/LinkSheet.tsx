@@ -1,14 +1,14 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMoney } from '@/components/purse';
 import { Button, ListCard, Section, Sheet, Text, TextField } from '@/components/ui';
 import { likelyMatches } from '@/core/exchange/matching';
 import { standingExpenses } from '@/core/logic/expenses';
 import type { Expense } from '@/core/models/entry';
 import type { InboundExpense } from '@/core/models/inbound';
-import { foldText } from '@/core/text/words';
 import { ExpenseCard } from '@/features/expenses/components/ExpenseCard';
 import { EntryRow } from '@/features/ledger/components/EntryRow';
+import { createSearch } from '@/features/ledger/search';
+import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 
 const MOST_LIKELY = 5;
@@ -26,23 +26,17 @@ interface Props {
 function useCandidates(
   item: InboundExpense,
   query: string,
-): Record<'likely' | 'others', Expense[]> {
+): Record<'likely' | 'others', readonly Expense[]> {
   const { t } = useTranslation();
   const { snapshot } = useOpenPurse();
-  const { typed } = useMoney();
+  const formats = useFormats();
+
   return useMemo(() => {
-    const fold = (text: string): string => foldText(text.trim()).replaceAll(',', '.');
-    const sought = fold(query);
-    const categories = t('terms.category', { returnObjects: true });
-    const fits = ({ description, category, amount }: Expense): boolean =>
-      sought === '' ||
-      fold(`${description} ${categories[category]} ${typed(amount)}`).includes(sought);
-    const likely = likelyMatches(snapshot, item).filter(fits).slice(0, MOST_LIKELY);
-    const others = standingExpenses(snapshot).filter(
-      (line) => !likely.includes(line) && fits(line),
-    );
+    const { find } = createSearch(t, formats, snapshot);
+    const likely = find(likelyMatches(snapshot, item), query).slice(0, MOST_LIKELY);
+    const others = find(standingExpenses(snapshot), query).filter((line) => !likely.includes(line));
     return { likely, others };
-  }, [item, query, snapshot, t, typed]);
+  }, [item, query, snapshot, t, formats]);
 }
 
 /** Both steps share one sheet, because iOS cannot present a second while the first is closing. */

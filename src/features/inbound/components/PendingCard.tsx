@@ -11,6 +11,7 @@ import { findReceipt } from '@/core/logic/ledger';
 import type { Expense } from '@/core/models/entry';
 import type { InboundExpense } from '@/core/models/inbound';
 import { storageFailure } from '@/core/storageFailure';
+import { expenseTitle } from '@/features/ledger/describeEntry';
 import { storedPhoto } from '@/features/receipts/attachPhoto';
 import { ReceiptPreview } from '@/features/receipts/components/ReceiptPreview';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -62,7 +63,7 @@ export function PendingCard({ item }: { item: InboundExpense }): ReactNode {
             icon="copy-outline"
             title={t('inbound.repeated.title')}
             message={t('inbound.repeated.message', {
-              title: repeated.description || t(`terms.category.${repeated.category}`),
+              title: expenseTitle(t, repeated),
               amount: money(repeated.amount),
               date: day(repeated.date),
             })}

@@ -13,6 +13,7 @@ import { fileName } from '@/core/text/fileName';
 import { DeadEnd } from '@/features/ledger/components/DeadEnd';
 import { ExpenseCard } from '@/features/expenses/components/ExpenseCard';
 import { findStandingExpense } from '@/features/expenses/findOrigin';
+import { expenseTitle } from '@/features/ledger/describeEntry';
 import { PhotoTrouble } from '@/features/receipts/components/PhotoTrouble';
 import { usePhoto } from '@/features/receipts/hooks/usePhoto';
 import { useDevice } from '@/store/deviceContext';
@@ -38,9 +39,8 @@ function Ways({ expense, jpeg }: { expense: Expense; jpeg: Uint8Array | null }):
         if ((await shareSheet.shareText(link)) === 'copied') toast(t('inbound.send.copied'));
         return;
       }
-      const title = expense.description || t(`terms.category.${expense.category}`);
       await shareSheet.shareFile({
-        name: fileName(title, EXPENSE_FILE.extension, expense.date),
+        name: fileName(expenseTitle(t, expense), EXPENSE_FILE.extension, expense.date),
         mimeType: EXPENSE_FILE.mimeType,
         content: [writeExpense(sent)],
       });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { CATEGORY_ICONS, KIND_ICONS, PersonAvatar } from '@/components/purse';
+import { CATEGORY_ICONS, KIND_ICONS, personChoice } from '@/components/purse';
 import { Chip } from '@/components/ui';
 import type { LedgerFilter } from '@/core/logic/ledgerFilter';
 import { CATEGORIES } from '@/core/models/category';
@@ -57,11 +57,7 @@ export function FilterBar({ filter, onChange }: Props): ReactNode {
       />
       <FilterMenu
         label={t('ledger.filter.person')}
-        choices={people.map((person) => ({
-          value: person.id,
-          label: person.name,
-          leading: <PersonAvatar person={person} small />,
-        }))}
+        choices={people.map(personChoice)}
         value={filter.personId}
         onChange={(personId) => onChange({ ...filter, personId })}
       />

@@ -1,6 +1,6 @@
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '@/components/ui';
+import { Section, Text } from '@/components/ui';
 import { linksOf, type Relation } from '@/core/logic/entryLinks';
 import { isEntry, type LedgerLine } from '@/core/logic/journal';
 import { strikesOf } from '@/core/logic/ledger';
@@ -8,8 +8,8 @@ import type { Entry, Expense } from '@/core/models/entry';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { EntryCard } from './EntryCard';
+import { EntryList } from './EntryList';
 import { EntryReceipt } from './EntryReceipt';
-import { LinkedEntries } from './LinkedEntries';
 import { NoteDetail } from './NoteDetail';
 import { RoundDues } from './RoundDues';
 import { WhoBearsIt } from './WhoBearsIt';
@@ -32,9 +32,12 @@ function EntryDetail({ line: entry, onOpen, editing }: Props<Entry>): ReactNode 
   const { snapshot } = useOpenPurse();
   const stands = !strikesOf(snapshot).has(entry.id);
   const links = useMemo(() => linksOf(snapshot, entry), [snapshot, entry]);
-  const linked = (relation: Relation): ReactNode => (
-    <LinkedEntries relation={relation} entries={links[relation]} onOpen={onOpen} />
-  );
+  const linked = (relation: Relation): ReactNode =>
+    links[relation].length > 0 && (
+      <Section title={t(`ledger.links.${relation}`)} testID={`linked-${relation}`}>
+        <EntryList entries={links[relation]} onOpen={onOpen} />
+      </Section>
+    );
 
   return (
     <>

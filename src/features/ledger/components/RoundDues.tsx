@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Money, PersonAvatar, useMoney } from '@/components/purse';
 import { ListCard, ListRow, Section } from '@/components/ui';
-import type { Due } from '@/core/logic/rounds';
+import { stateOfDue } from '@/core/logic/rounds';
 import { useFigures } from '@/store/openPurse';
 
 export function RoundDues({ roundId }: { roundId: string }): ReactNode {
@@ -11,12 +11,6 @@ export function RoundDues({ roundId }: { roundId: string }): ReactNode {
   const dues = useFigures().rounds.find(({ round }) => round.id === roundId)?.dues;
   if (!dues) return null;
 
-  function standing({ due, paid, owed }: Due): string {
-    if (due <= 0) return t('ledger.dues.lowered');
-    if (owed > 0) return t('ledger.dues.owes', { amount: money(owed) });
-    return t(paid < due ? 'ledger.dues.settled' : 'ledger.dues.paid');
-  }
-
   return (
     <Section title={t('ledger.dues.title')} testID="dues">
       <ListCard>
@@ -24,7 +18,7 @@ export function RoundDues({ roundId }: { roundId: string }): ReactNode {
           <ListRow
             key={due.person.id}
             title={due.person.name}
-            detail={standing(due)}
+            detail={t(`ledger.dues.${stateOfDue(due)}`, { amount: money(due.owed) })}
             leading={<PersonAvatar person={due.person} small />}
             trailing={<Money amount={due.due} />}
           />

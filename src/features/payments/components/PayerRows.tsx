@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormAmount, FormChoice } from '@/components/form';
-import { PersonAvatar, useMoney } from '@/components/purse';
+import { PersonAvatar, useMethodChoices, useMoney } from '@/components/purse';
 import { IconTile, ListCard, type IconName } from '@/components/ui';
 import { sumBy } from '@/core/logic/arithmetic';
 import type { Household } from '@/core/logic/households';
 import type { Person } from '@/core/models/person';
 import { useIsWide } from '@/theme';
-import { useMethodChoices } from '../hooks/useChoices';
 import type { PaymentBatch } from '../hooks/usePaymentBatch';
 import { TickRow, UnderRow } from './TickRow';
 

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDate, PurseForm } from '@/components/form';
-import { Money } from '@/components/purse';
+import { Money, useMethodChoices } from '@/components/purse';
 import { Button, ChoiceChips, FigureRow, ListCard, Text } from '@/components/ui';
 import { recordEntries } from '@/core/actions/entries';
 import type { Method } from '@/core/models/entry';
 import type { Person } from '@/core/models/person';
-import { useMethodChoices, useRoundChoices } from '../hooks/useChoices';
+import { useRoundChoices } from '../hooks/useRoundChoices';
 import { usePaymentBatch, type PaymentBatch } from '../hooks/usePaymentBatch';
 import { GroupRow, HouseholdCard, PayerRow } from './PayerRows';
 

@@ -11,11 +11,11 @@ import {
   useFieldRules,
   useSchemaForm,
 } from '@/components/form';
-import { PersonAvatar, useMoney } from '@/components/purse';
+import { personChoice, useMethodChoices, useMoney } from '@/components/purse';
 import { METHODS, type Payment } from '@/core/models/entry';
 import { useNewId } from '@/store/deviceContext';
 import { useOpenPurse } from '@/store/openPurse';
-import { useLiveRoundId, useMethodChoices, useRoundChoices } from '../hooks/useChoices';
+import { useLiveRoundId, useRoundChoices } from '../hooks/useRoundChoices';
 
 export function PaymentCorrectionForm({ original }: { original: Payment }): ReactNode {
   const { t } = useTranslation();
@@ -56,11 +56,7 @@ export function PaymentCorrectionForm({ original }: { original: Payment }): Reac
         control={control}
         name="personId"
         label={t('payments.who')}
-        choices={people.map((person) => ({
-          value: person.id,
-          label: person.name,
-          leading: <PersonAvatar person={person} small />,
-        }))}
+        choices={people.map(personChoice)}
       />
       <FormChoice control={control} name="method" label={t('payments.method')} choices={methods} />
       <FormDate control={control} name="date" label={t('common.date')} />

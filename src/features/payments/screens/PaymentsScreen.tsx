@@ -8,7 +8,7 @@ import { IfCorrectable } from '@/features/ledger/components/IfCorrectable';
 import { useOpenPurse } from '@/store/openPurse';
 import { PaymentBatchForm } from '../components/PaymentBatchForm';
 import { PaymentCorrectionForm } from '../components/PaymentCorrectionForm';
-import { useLiveRoundId } from '../hooks/useChoices';
+import { useLiveRoundId } from '../hooks/useRoundChoices';
 
 export function PaymentsScreen(): ReactNode {
   const { t } = useTranslation();

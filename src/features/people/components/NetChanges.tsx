@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonAvatar, useMoney } from '@/components/purse';
 import { ListCard, ListRow, Row, Text } from '@/components/ui';
+import { standingOf } from '@/core/logic/settling';
 import type { NetChange } from '@/core/models/note';
 
 function NetLine({ when, net }: { when: 'before' | 'after' | 'same'; net: number }): ReactNode {
   const { t } = useTranslation();
   const amount = useMoney().money(Math.abs(net));
-  const direction = net > 0 ? 'toPerson' : net < 0 ? 'toPurse' : 'even';
   const isNew = when === 'after';
   return (
     <Row gap="xs" wrap spread>
@@ -15,7 +15,7 @@ function NetLine({ when, net }: { when: 'before' | 'after' | 'same'; net: number
         {t(`people.nets.${when}`)}
       </Text>
       <Text variant={isNew ? 'label' : 'small'} tone={isNew ? 'plain' : 'muted'} tabular>
-        {t(`people.nets.${direction}`, { amount })}
+        {t(`people.nets.${standingOf(net)}`, { amount })}
       </Text>
     </Row>
   );

@@ -5,25 +5,19 @@ import { StyleSheet } from 'react-native';
 import { KIND_ICONS, Money, PersonAvatar, useMoney } from '@/components/purse';
 import { Button, Icon, ListCard, ListRow, Row, Tap, Text } from '@/components/ui';
 import { Meter } from '@/components/ui/Meter';
-import type { Due, RoundFigures } from '@/core/logic/rounds';
+import { stateOfDue, type Due, type RoundFigures } from '@/core/logic/rounds';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useOpenPurse } from '@/store/openPurse';
 import { space } from '@/theme';
 
 const TONES = { owes: 'warning', paid: 'accent', settled: 'muted', lowered: 'muted' } as const;
 
-function stateOf({ due, paid, owed }: Due): keyof typeof TONES {
-  if (due < 0) return 'lowered';
-  if (owed > 0) return 'owes';
-  return paid < due ? 'settled' : 'paid';
-}
-
 function DueRow({ due, roundId }: { due: Due; roundId: string }): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
   const { paths } = useOpenPurse();
   const { person, owed } = due;
-  const state = stateOf(due);
+  const state = stateOfDue(due);
   const collect = (): void => router.navigate(paths.payments({ personId: person.id, roundId }));
   return (
     <ListRow

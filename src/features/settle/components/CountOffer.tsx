@@ -3,16 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProblemBanner, useSaving } from '@/components/form';
 import { useMoney } from '@/components/purse';
-import { Banner, Button, ListCard, Sheet, Text } from '@/components/ui';
+import { Banner, Button, Sheet, Text } from '@/components/ui';
 import { recordEntries } from '@/core/actions/entries';
 import { openDifferenceOf, type OpenDifference } from '@/core/logic/cashCounts';
-import { inLedgerOrder, strikesOf } from '@/core/logic/ledger';
-import { EntryRow } from '@/features/ledger/components/EntryRow';
+import { standingExpenses } from '@/core/logic/expenses';
+import { EntryList } from '@/features/ledger/components/EntryList';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useNewId } from '@/store/deviceContext';
 import { useFigures, useOpenPurse } from '@/store/openPurse';
-
-const EXPENSES_OFFERED = 30;
 
 interface SheetProps {
   onClose(): void;
@@ -61,32 +59,13 @@ function ShortfallSheet({ count, difference, onClose }: OpenDifference & SheetPr
 function MoneyBackSheet({ onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { snapshot, paths } = useOpenPurse();
-  const strikes = strikesOf(snapshot);
-  const expenses = inLedgerOrder(snapshot).filter(
-    ({ kind, id }) => kind === 'expense' && !strikes.has(id),
-  );
-  const goTo = (path: string) => (): void => {
+  function choose(expenseId: string): void {
     onClose();
-    router.navigate(path);
-  };
+    router.navigate(paths.moneyBack(expenseId));
+  }
   return (
     <Sheet title={t('settle.count.over.whichExpense')} onClose={onClose}>
-      <ListCard>
-        {expenses
-          .slice(-EXPENSES_OFFERED)
-          .reverse()
-          .map((entry) => (
-            <EntryRow
-              key={entry.id}
-              entry={entry}
-              dated
-              onPress={goTo(paths.moneyBack(entry.id))}
-            />
-          ))}
-      </ListCard>
-      {expenses.length > EXPENSES_OFFERED && (
-        <Button kind="quiet" label={t('settle.count.over.older')} onPress={goTo(paths.ledger())} />
-      )}
+      <EntryList entries={standingExpenses(snapshot)} onOpen={choose} />
     </Sheet>
   );
 }

@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, FormDate, FormReason, PurseForm, useCorrection } from '@/components/form';
-import { Money, PersonAvatar } from '@/components/purse';
+import { Money, personChoice, ShortPocket } from '@/components/purse';
 import { Banner, FigureRow, ListCard } from '@/components/ui';
 import type { Action } from '@/core/actions/action';
 import { recordEntries } from '@/core/actions/entries';
-import { amountOf } from '@/core/logic/effects';
+import { amountOf, POCKETS } from '@/core/logic/effects';
 import type { Figures } from '@/core/logic/figures';
 import { partyOf, shareOut, shiftOf, standingOf, type Party } from '@/core/logic/settling';
-import { OverdrawnWarning } from '@/features/cash/components/OverdrawnWarning';
-import { pocketsWithout } from '@/features/cash/pockets';
 import { goBack } from '@/navigation/goBack';
 import { useDevice } from '@/store/deviceContext';
 import { useOpenPurse } from '@/store/openPurse';
@@ -42,7 +40,7 @@ export function SettlementForm({ party, figures }: { party: Party; figures: Figu
 
   const remaining = remainingBefore() + shiftOf(draft);
   const whole = original ? amountOf(original) : Math.abs(party.remaining);
-  const sign = draft.direction === 'toPurse' ? 1 : -1;
+  const paysOut = draft.direction === 'toPerson';
   const members = party.members.length > 1 ? party.members : [];
   const offsets = members.some((a) => members.some((b) => a.remaining > 0 && b.remaining < 0));
 
@@ -55,9 +53,20 @@ export function SettlementForm({ party, figures }: { party: Party; figures: Figu
       onSave={(values, perform) => perform(actionFor(values))}
       onSaved={original ? undefined : () => goBack(paths.settle())}
       summary={
-        <FigureRow label={t(`settle.form.after.${standingOf(remaining)}`)} testID="afterwards">
-          <Money amount={Math.abs(remaining || shiftOf(draft))} />
-        </FigureRow>
+        <>
+          {paysOut &&
+            POCKETS.map((pocket) => (
+              <ShortPocket
+                key={pocket}
+                id={ids[0] ?? ''}
+                taken={draft[`${pocket}Part`]}
+                {...{ pocket, original }}
+              />
+            ))}
+          <FigureRow label={t(`settle.form.after.${standingOf(remaining)}`)} testID="afterwards">
+            <Money amount={Math.abs(remaining || shiftOf(draft))} />
+          </FigureRow>
+        </>
       }
     >
       {!original && (
@@ -76,10 +85,6 @@ export function SettlementForm({ party, figures }: { party: Party; figures: Figu
         </>
       )}
       {whole > 0 && <SplitFields {...{ form, draft, whole }} />}
-      <OverdrawnWarning
-        before={pocketsWithout(figures, original)}
-        change={{ cash: sign * draft.cashPart, electronic: sign * draft.electronicPart }}
-      />
       <FormDate control={control} name="date" label={t('common.date')} />
       {original && (
         <>
@@ -87,11 +92,7 @@ export function SettlementForm({ party, figures }: { party: Party; figures: Figu
             control={control}
             name="personId"
             label={t('settle.form.person')}
-            choices={figures.people.map(({ person }) => ({
-              value: person.id,
-              label: person.name,
-              leading: <PersonAvatar person={person} small />,
-            }))}
+            choices={figures.people.map(({ person }) => personChoice(person))}
           />
           <FormChoice
             control={control}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, IconTile, Row, Text } from '@/components/ui';
+import { Button, Card, CardHeading, Column, Text } from '@/components/ui';
 import { Meter } from '@/components/ui/Meter';
 import type { ReceiptCount } from '@/core/sharing/push';
 import { useFormats } from '@/i18n/LocaleProvider';
@@ -33,22 +33,18 @@ export function PushCard({ status: { state, pushedAt, receipts }, action }: Prop
   const formats = useFormats();
   const { viewer } = useOpenPurse();
   const pushNow = usePushNow();
-  const { icon, tone } = PUSH_STATE_LOOKS[state];
+  const updated = pushedAt
+    ? t('sharing.lastUpdated', { time: formats.instant(pushedAt) })
+    : t('sharing.neverUpdated');
 
   return (
     <Card testID="push-card">
       <Column gap="md">
-        <Row gap="md">
-          <IconTile name={icon} tone={tone} />
-          <Column gap="none" grow>
-            <Text variant="strong">{t(`sharing.states.${state}`)}</Text>
-            <Text variant="small" tone="muted">
-              {pushedAt
-                ? t('sharing.lastUpdated', { time: formats.instant(pushedAt) })
-                : t('sharing.neverUpdated')}
-            </Text>
-          </Column>
-        </Row>
+        <CardHeading
+          {...PUSH_STATE_LOOKS[state]}
+          title={t(`sharing.states.${state}`)}
+          detail={updated}
+        />
         {state !== 'off' && !isUnderWay(state) && (
           <Text variant="small" role="alert">
             {t(`sharing.remedies.${state}`)}

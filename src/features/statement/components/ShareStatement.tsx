@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLongTask } from '@/components/task/useLongTask';
 import { Banner, Button, Column, Text } from '@/components/ui';
 import type { Statement } from '@/core/logic/personStatement';
-import { useLongTask } from '@/features/backup/hooks/useLongTask';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useDevice } from '@/store/deviceContext';
 import { useOpenPurse } from '@/store/openPurse';

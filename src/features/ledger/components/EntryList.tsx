@@ -1,24 +1,24 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListCard, Section } from '@/components/ui';
-import type { Relation } from '@/core/logic/entryLinks';
+import { Button, ListCard } from '@/components/ui';
 import type { Entry } from '@/core/models/entry';
 import { EntryRow } from './EntryRow';
 
 const PAGE = 20;
 
 interface Props {
-  relation: Relation;
   entries: readonly Entry[];
+  shownAtFirst?: number;
   onOpen(entryId: string): void;
 }
 
-export function LinkedEntries({ relation, entries, onOpen }: Props): ReactNode {
+/** Entries outside the ledger's own list, a page at a time. */
+export function EntryList({ entries, shownAtFirst = PAGE, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(PAGE);
-  if (entries.length === 0) return null;
+  const [shown, setShown] = useState(shownAtFirst);
+
   return (
-    <Section title={t(`ledger.links.${relation}`)} testID={`linked-${relation}`}>
+    <>
       <ListCard>
         {entries.slice(0, shown).map((entry) => (
           <EntryRow key={entry.id} entry={entry} dated onPress={() => onOpen(entry.id)} />
@@ -32,6 +32,6 @@ export function LinkedEntries({ relation, entries, onOpen }: Props): ReactNode {
           onPress={() => setShown(shown + PAGE)}
         />
       )}
-    </Section>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMoney } from '@/components/purse';
+import { useMoney } from './Money';
 import { Text } from '@/components/ui';
 import { effectOn, type Pocket } from '@/core/logic/effects';
 import { findEntry } from '@/core/logic/ledger';

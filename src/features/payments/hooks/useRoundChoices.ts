@@ -1,20 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { MONEY_ICONS, useMoney } from '@/components/purse';
+import { useMoney } from '@/components/purse';
 import type { Choice } from '@/components/ui';
-import { METHODS, type Method } from '@/core/models/entry';
 import { useFormats } from '@/i18n/LocaleProvider';
 import { useFigures } from '@/store/openPurse';
 
 const LATEST_ROUNDS = 5;
-
-export function useMethodChoices(): Choice<Method>[] {
-  const { t } = useTranslation();
-  return METHODS.map((value) => ({
-    value,
-    label: t(`terms.method.${value}`),
-    icon: MONEY_ICONS[value],
-  }));
-}
 
 /** No link, the latest rounds that ask for money, and the round that the form opened with. */
 export function useRoundChoices(linked: string | null): Choice<string | null>[] {
