@@ -118,6 +118,19 @@ test('yen, dinar and rupiah keep their own decimals', async ({ user }) => {
   }
 });
 
+test('digits typed before a busy page gets to its timers are all kept', async ({ page, user }) => {
+  await openPurse(user, funded());
+  await user.tap('Count cash');
+  await user.field('Counted').evaluate((field) => field.blur());
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await user.field('Counted').focus();
+  await page.keyboard.type('12.');
+  await page.clock.runFor(10);
+  await page.keyboard.type('50');
+  await expect(user.field('Counted')).toHaveValue('12.50');
+});
+
 test.describe('in a French locale', () => {
   test.use({ locale: 'fr-FR' });
 

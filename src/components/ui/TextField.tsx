@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '@/theme';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { selectOnFocus } from './selectOnFocus';
 import { Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -19,6 +20,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const styles = useInputStyles();
   const palette = usePalette();
   const scheme = useScheme();
+  const selecting = input.selectTextOnFocus ? selectOnFocus : undefined;
   const [focused, setFocused] = useState(false);
   return (
     <Field {...{ label, hideLabel, hint, error, grow }}>
@@ -31,8 +33,10 @@ export function TextField(props: TextFieldProps): ReactNode {
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           {...input}
+          {...selecting}
           onFocus={(event) => {
             setFocused(true);
+            selecting?.onFocus?.(event);
             input.onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -1,0 +1,5 @@
+import type { TextInputProps } from 'react-native';
+
+export const selectOnFocus: Pick<TextInputProps, 'selectTextOnFocus' | 'onFocus'> = {
+  selectTextOnFocus: true,
+};
