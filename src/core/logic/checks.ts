@@ -129,9 +129,9 @@ const CHECKS: Check[] = [
 
 function* checkInSteps(snapshot: Snapshot): Steps<Result> {
   for (const [index, check] of CHECKS.entries()) {
+    yield index / CHECKS.length;
     const result = check(snapshot);
     if (!result.ok) return result;
-    yield (index + 1) / CHECKS.length;
   }
   return done;
 }

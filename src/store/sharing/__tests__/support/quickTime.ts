@@ -3,7 +3,11 @@ jest.mock('@noble/hashes/scrypt.js', () => ({
   scryptAsync: async (code) => new TextEncoder().encode(code.repeat(4)),
 }));
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['performance'] });
+  // Long work would take a jump of the clock for its own slowness, and pause until the next one.
+  jest.spyOn(performance, 'now').mockReturnValue(0);
+});
 afterEach(() => jest.clearAllTimers());
 
 export const seconds = (count) => jest.advanceTimersByTimeAsync(count * 1000);
