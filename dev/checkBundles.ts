@@ -17,7 +17,7 @@ for (const target of named.length > 0 ? named : ['web', 'phones']) {
     const folder = `dist/${target}/${build}`;
     const faults = existsSync(mapsFolderOf(folder))
       ? faultsOf(build, modulesOf(folder), hasDsn(folder))
-      : [`is missing: run npm run build:${target}`];
+      : [`is missing: export it first`];
     for (const fault of faults) console.error(`${folder} ${fault}`);
     if (faults.length > 0) process.exitCode = 1;
     else console.log(`${folder} holds only its own code`);

@@ -35,7 +35,7 @@ async function exportBuild(build: Build): Promise<void> {
     }
   }
 
-  const folder = `dist/${target}/${build}`;
+  const folder = `dist/${values['for-tests'] ? 'test' : target}/${build}`;
   const options = [...platforms.flatMap((platform) => ['--platform', platform]), ...bytecode];
   const command = ['expo', 'export', '--output-dir', folder, '--source-maps', 'external'];
   const { status } = spawnSync('npx', [...command, ...options], { env, stdio: 'inherit' });

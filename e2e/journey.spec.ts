@@ -75,7 +75,7 @@ test('a voyage from budget to settlement survives a reload, and asks only for th
 
   const isOwnFile = (request) =>
     request.method() === 'GET' &&
-    existsSync(decodeURIComponent(request.url().replace(baseURL, 'dist/web/keeper')));
+    existsSync(decodeURIComponent(request.url().replace(baseURL, 'dist/test/keeper')));
   expect(asked.length).toBeGreaterThan(0);
   expect(asked.filter((request) => !isOwnFile(request)).map((request) => request.url())).toEqual(
     [],

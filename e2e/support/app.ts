@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { serveBuild } from '../../dev/serveBuild';
 
 export { expect };
@@ -35,7 +35,7 @@ export function userOf(page) {
 export const test = base.extend({
   keeperUrl: [
     async ({}, provide) => {
-      const served = await serveBuild('dist/web/keeper');
+      const served = await serveBuild('dist/test/keeper');
       await provide(served.url);
       served.close();
     },

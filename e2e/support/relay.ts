@@ -7,12 +7,15 @@ import { queryOnce, throwawayDatabase } from '../../dev/relay/throwawayDatabase'
  */
 export async function startRelay(env = {}) {
   const database = await throwawayDatabase();
-  const relay = await spawnRelay({ DATABASE_URL: database.url, LOG_LEVEL: 'trace', ...env }).catch(
-    async (error) => {
-      await database.drop();
-      throw error;
-    },
-  );
+  const settings = {
+    DATABASE_URL: database.url,
+    LOG_LEVEL: 'trace',
+    CREW_APP_DIR: 'dist/test/crew',
+  };
+  const relay = await spawnRelay({ ...settings, ...env }).catch(async (error) => {
+    await database.drop();
+    throw error;
+  });
 
   const tables = async () => ({
     purses: await queryOnce(database.url, 'SELECT * FROM purses'),
