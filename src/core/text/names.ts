@@ -9,6 +9,8 @@ const INVISIBLE_MARKS = /[\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|\u
 const ADDRESS = /[<(]?([^\s<(,;"]{1,64})@[\w-]{1,63}\.[\w.-]{1,190}[>)]?/g;
 const PHONE_NUMBER = /\(?\+?\d[\d ()./-]{6,24}\d\)?/g;
 const HEADING = /^[^\n:,;]{1,80}:(?= *\n|[^\n:,]*,[^\n:]*$)/;
+const COLUMN_TITLE =
+  /^((first|last|full) ?)?(names?|vorname|nachname|(pré)?nom|nombre|(cog)?nome|(voor|achter)?naam)(\t|$)/i;
 const BEFORE_NAME = /^(?:\[x\]|[^\p{L}])+/iu;
 const AFTER_NAME = /[^\p{L}\p{M}\d.)]{1,80}$/u;
 // Not the stop after an initial.
@@ -57,10 +59,11 @@ function linesOf(pasted: string): string[] {
     .split('\n')
     .map((line) => bare(withoutContacts(line)))
     .filter(hasLetters);
-  // Rows of a spreadsheet hold one person each, over several cells.
-  return lines.length > 1
-    ? lines.map((line) => line.split('\t').filter(hasLetters).join(' '))
-    : lines;
+  if (lines.length === 1) return lines;
+  // Rows of a spreadsheet hold one person each, over several cells, and may start with their titles.
+  return lines
+    .filter((line, place) => place > 0 || !COLUMN_TITLE.test(line))
+    .map((line) => line.split('\t').filter(hasLetters).join(' '));
 }
 
 /** Names as they are typed, or pasted from a chat, a mail's address line or a spreadsheet. */

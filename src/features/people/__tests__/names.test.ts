@@ -24,6 +24,7 @@ test.each([
   ['phone numbers on one line', 'Ana Marić: 091 234 5678, Ben: 030 1234567, Cleo'],
   ['spreadsheet rows', 'Ana\tMarić\tana@example.org\nBen\t\t\nCleo\t\t'],
   ['spreadsheet rows with figures', 'Ana Marić\t1\t500,00\nBen\t0,5\t250,00\nCleo\t1\t500,00'],
+  ['spreadsheet rows under their titles', 'First name\tSurname\nAna\tMarić\nBen\t\nCleo\t'],
   ['one spreadsheet row', 'Ana Marić\tBen\tCleo'],
   ['separate accents', 'Ana Maric\u0301\nBen\nCleo'],
 ])('reads %s', (_, pasted) => {
