@@ -30,6 +30,12 @@ const sabotage = (page, type, method) =>
     [type, method],
   );
 
+/** Until then, a fault would hit them too. */
+async function hiddenTabsAreBuilt(page, lastTab) {
+  await expect(page.locator('h1', { hasText: lastTab })).toBeAttached();
+  await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+}
+
 const ownFrame = {
   filename: expect.stringMatching(/^app:\/\/\/_expo\/static\/js\/web\/\w+-[\da-f]{32}\.js$/),
   lineno: expect.any(Number),
@@ -124,19 +130,19 @@ test('with the collector down, a crashed screen recovers and the purse still sav
 }) => {
   collector.isDown = true;
   await openPurse(user, voyage);
+  await hiddenTabsAreBuilt(page, 'Settle');
   const fault = await sabotage(page, 'NumberFormat', 'format');
-  await user.tab('Ledger');
+  await user.tap('Move money');
   await user.sees(CRASHED);
   await expect.poll(() => collector.requests.length).toBeGreaterThan(0);
 
   await fault.evaluate(({ mend }) => mend());
   await user.tap('Try again');
-  await user.tap('Add expense');
   await user.type('Amount', '12.34');
   await user.tap('Save');
-  await user.isOn('Ledger');
+  await user.isOn('Kornati');
   await page.reload();
-  await user.sees('€12.34');
+  await expect(user.byId('cash')).toHaveText('€654.53');
 });
 
 test('a crash in the crew app shows a way back, and its report passes the relay’s policy', async ({
@@ -146,8 +152,10 @@ test('a crash in the crew app shows a way back, and its report passes the relay�
 }) => {
   await openPurse(user, voyage);
   await joinAs(crew, await turnOnSharing(user), 'Zenobia');
-  const fault = await sabotage(crew.page, 'NumberFormat', 'format');
   await crew.tab('Ledger');
+  await hiddenTabsAreBuilt(crew.page, 'Receipts');
+  const fault = await sabotage(crew.page, 'NumberFormat', 'format');
+  await crew.tap(/^Payment from/);
   await crew.sees(CRASHED);
 
   await expect.poll(() => collector.requests[0]?.headers.origin).toBe(CREW_URL);

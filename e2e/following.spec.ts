@@ -61,6 +61,7 @@ test('acceptance 12: a push in airplane mode is queued, and sent when back onlin
   await addExpense(user, { amount: '100' });
   await user.tap(/^Push now/);
   await expect(user.control('Push now. Waiting for connection')).toBeVisible();
+  await expect(user.byId('push-holdup')).toBeInViewport();
   await expect(user.byId('balance')).toHaveText('€346.54');
   await crew.tap('Refresh');
   await crew.sees('Up to date');

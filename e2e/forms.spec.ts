@@ -25,6 +25,35 @@ test('an error goes when another field mends it, and leaving asks first', async 
   await user.sees('No purses yet');
 });
 
+test('the second half of a double tap does not land on the screen beneath', async ({
+  page,
+  user,
+}) => {
+  const { backup } = workedVoyage('cash-first');
+  await openPurse(user, backup);
+  await user.tap('Move money');
+  await user.control('Back').hover();
+  for (const clickCount of [1, 2]) {
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+    await user.isOn(backup.purse.name);
+  }
+  await user.tap('Count cash');
+  await user.isOn('Count cash');
+});
+
+test('deleting a purse asks nothing about a form left open beneath', async ({ user }) => {
+  await openPurse(user, workedVoyage('cash-first').backup);
+  await user.tap('Move money');
+  await user.type('Amount', '5');
+  await user.tap('Purse menu');
+  await user.tap(/^Purse settings/);
+  await user.type('Name', 'Half renamed');
+  await user.tap('Delete purse');
+  await user.tap('Delete for good');
+  await user.sees('No purses yet');
+});
+
 test('the browser’s Back and reload ask before losing input, and the keyboard can save', async ({
   page,
   context,

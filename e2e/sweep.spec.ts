@@ -1,13 +1,22 @@
+import { emptySnapshot } from '../src/core/models/snapshot';
 import { sampleVoyage } from '../src/features/sample/voyage/sampleVoyage';
 import german from '../src/i18n/translations/de.json';
 import { createTranslator } from '../src/i18n/translator';
+import { aPurse, newId } from '../test/factories';
 import { openPurse } from './support/backup';
 import { publish } from './support/publisher';
 import { expect, joinAs, test } from './support/reader';
 import { crewIsUpToDate, turnOnSharing } from './support/sharing';
 import { crowded, jpeg, MID_VOYAGE, photos } from './sweep/crowdedVoyage';
 import { axeFaults, controlFaults, layoutFaults } from './sweep/faults';
-import { crewStops, keeperStops, purseStops, routesMissed, tour } from './sweep/stops';
+import {
+  beginnersStops,
+  crewStops,
+  keeperStops,
+  purseStops,
+  routesMissed,
+  tour,
+} from './sweep/stops';
 
 const SMALLEST_PHONE = { width: 320, height: 568 };
 const inEnglish = createTranslator('en').t;
@@ -69,6 +78,18 @@ for (const [app, { stops, open }] of Object.entries(APPS)) {
     await expectNoFaults(viewer, inGerman, stops, [layoutFaults]);
   });
 }
+
+test('empty states, a restore’s preview and the choice of purse are accessible and fit', async ({
+  user,
+}) => {
+  const checks = [layoutFaults, controlFaults, axeFaults];
+  await expectNoFaults(user, inEnglish, [['/']], checks);
+
+  const empty = emptySnapshot(aPurse({ id: newId() }));
+  await openPurse(user, crowded, photos);
+  await openPurse(user, empty);
+  await expectNoFaults(user, inEnglish, beginnersStops(empty, crowded), checks);
+});
 
 test('the sample opens every screen, marked, and can neither save nor send', async ({ user }) => {
   const COMMITS =

@@ -3,6 +3,7 @@ import { writeLink } from '../../src/core/exchange/expenseLink';
 import { crewPaths } from '../../src/features/reader/crewPaths';
 import { keeperPaths } from '../../src/navigation/paths';
 import { expect } from '../support/app';
+import { backupOf, chooseBackup } from '../support/backup';
 
 // A stop is an address, then the steps that each open a sheet or change the screen. Steps name
 // controls by the keys of their strings, so that they work in every language.
@@ -69,16 +70,46 @@ export function purseStops(snapshot, purseId = snapshot.purse.id) {
   ];
 }
 
+function receiveAddress({ inbound }) {
+  const { link } = writeLink({ ...inbound[0], sourceId: 'logbook-2', receipt: null });
+  return link.replace('kittiwake:/', '');
+}
+
 export function keeperStops(snapshot) {
-  const { link } = writeLink({ ...snapshot.inbound[0], sourceId: 'logbook-2', receipt: null });
   return [
     ...purseStops(snapshot),
     ['/new-purse', tap('purses.currency.label'), tap('purses.startFrom.label')],
     ['/preferences'],
     // Opened by its own address, the purse list would give way to the purse last used.
     ['/restore', tap('common.back')],
-    [link.replace('kittiwake:/', '').slice(0, -9)],
+    [receiveAddress(snapshot).slice(0, -9)],
     ['/nowhere'],
+  ];
+}
+
+/** With two purses on the device, of which `empty` is new. */
+export function beginnersStops(empty, other) {
+  const paths = keeperPaths(empty.purse.id);
+  const tabs = [paths.home, paths.ledger(), paths.crew(), paths.budget(), paths.settle()];
+  const others = [
+    paths.expense(),
+    paths.payments(),
+    paths.inbound(),
+    paths.share(),
+    paths.export(),
+  ];
+  const choose = (content, heading) => async (user, t) => {
+    await chooseBackup(user, content);
+    await user.sees(t(heading));
+  };
+  return [
+    ...[...tabs, ...others].map((address) => [address]),
+    [
+      '/restore',
+      choose('{}', 'backup.restore.refused'),
+      choose(backupOf(other), 'backup.restore.onDevice'),
+    ],
+    [receiveAddress(other), (user, t) => user.sees(t('inbound.receive.which'))],
   ];
 }
 

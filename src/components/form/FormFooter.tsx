@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui';
+import { Button, type ButtonProps } from '@/components/ui';
 import type { Result } from '@/core/result';
 import { useEnterKey } from './browserHabits';
 import { FieldErrorsNote } from './FieldErrorsNote';
@@ -17,6 +17,7 @@ export interface FormOptions<Typed extends FieldValues, Values> {
   onSaved(): void;
   onDiscard?: () => void;
   saveLabel?: string;
+  saveKind?: ButtonProps['kind'];
   confirmation?: string;
 }
 
@@ -24,7 +25,7 @@ export interface FormOptions<Typed extends FieldValues, Values> {
 export function FormFooter<Typed extends FieldValues, Values>(
   options: FormOptions<Typed, Values>,
 ): ReactNode {
-  const { form, onSave, saveLabel, confirmation } = options;
+  const { form, onSave, saveLabel, saveKind, confirmation } = options;
   const { t } = useTranslation();
   const { save, busy, problem } = useSaving();
   const { isDirty } = useFormState({ control: form.control });
@@ -47,6 +48,7 @@ export function FormFooter<Typed extends FieldValues, Values>(
       <FieldErrorsNote control={form.control} />
       <Button
         label={saveLabel ?? t('common.save')}
+        kind={saveKind}
         busy={busy || saved}
         disabled={!onSave}
         onPress={() => void submit()}

@@ -1,8 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQuestion, type Ask } from '@/components/ui';
+import { usePurseStore } from '@/store/keeperContext';
+import { OpenPurseContext } from '@/store/openPurse';
 import { requiredContext } from '@/store/requiredContext';
 import { useBrowserExitGuard } from './browserHabits';
 
@@ -25,14 +27,24 @@ export function useDiscardGuard(unsaved: boolean, onDiscard?: () => void): void 
   const navigation = useNavigation();
   const ask = useAsk();
 
+  const purseId = use(OpenPurseContext)?.snapshot.purse.id;
+  const purses = usePurseStore();
   useBrowserExitGuard(unsaved);
+
+  function isPurseDeleted(): boolean {
+    const { listings } = purses.getState();
+    return !!purseId && !!listings?.ok && listings.value.every(({ id }) => id !== purseId);
+  }
+
   usePreventRemove(unsaved, async ({ data }) => {
-    const discard = await ask({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      answers: [{ label: t('common.discard.confirm'), kind: 'danger', value: true }],
-      cancelLabel: t('common.discard.keep'),
-    });
+    const discard =
+      isPurseDeleted() ||
+      (await ask({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        answers: [{ label: t('common.discard.confirm'), kind: 'danger', value: true }],
+        cancelLabel: t('common.discard.keep'),
+      }));
     if (!discard) return;
     onDiscard?.();
     // Left to itself, dispatch names this screen as the source, which an outer stack does not know.

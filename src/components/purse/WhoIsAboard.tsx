@@ -11,6 +11,9 @@ export function WhoIsAboard({ date, advice }: { date: Day; advice: string }): Re
   const { snapshot } = useOpenPurse();
   const aboard = daySchema.safeParse(date).success ? stretchOn(snapshot, date)?.aboard : undefined;
   if (!aboard || aboard.length === snapshot.people.length) return null;
-  const names = aboard.map(({ name }) => name).join(', ');
-  return <Banner icon="people-outline" title={t('common.aboard', { names })} message={advice} />;
+  const away = snapshot.people.filter((person) => !aboard.includes(person));
+  const named = away.length < aboard.length ? away : aboard;
+  const names = named.map(({ name }) => name).join(', ');
+  const title = t(named === away ? 'common.aboardBut' : 'common.aboard', { names });
+  return <Banner icon="people-outline" title={title} message={advice} />;
 }

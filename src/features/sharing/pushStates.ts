@@ -17,5 +17,8 @@ export const PUSH_STATE_LOOKS: Record<PushState, { icon: IconName; tone: Tone }>
 export const isUnderWay = (state: PushState): state is 'upToDate' | 'sending' | 'waiting' =>
   state === 'upToDate' || state === 'sending' || state === 'waiting';
 
+export const isHeldUp = (state: PushState): boolean =>
+  state !== 'off' && state !== 'upToDate' && state !== 'sending';
+
 export const needsNewCode = (state: PushState): boolean =>
   state === 'codeRefused' || state === 'keysLost';

@@ -3,6 +3,7 @@ export const common = {
   close: 'Close',
   done: 'Done',
   aboard: 'Aboard then: {{names}}',
+  aboardBut: 'Aboard then: everyone but {{names}}',
   cancel: 'Cancel',
   save: 'Save',
   saved: 'Saved',

@@ -10,7 +10,6 @@ import { issueBudgetRound } from '@/core/actions/budgetRound';
 import type { BudgetRound } from '@/core/logic/budget';
 import { roundOnOffer } from '@/core/logic/budgetCover';
 import { useToday } from '@/store/deviceContext';
-import { usePurses } from '@/store/keeperContext';
 import { useOpenPurse } from '@/store/openPurse';
 import { useOfferWords } from './useOfferWords';
 import type { LiveWorksheet } from './useWorksheet';
@@ -27,9 +26,7 @@ interface BudgetSaving {
 
 /** On its own, because the guard hears of all navigation, which must not redraw the worksheet. */
 function DiscardGuard({ unsaved }: { unsaved: boolean }): null {
-  // Deleting the purse closes it, and then there is nothing left to ask about.
-  const closed = usePurses(({ open }) => open === null);
-  useDiscardGuard(unsaved && !closed);
+  useDiscardGuard(unsaved);
   return null;
 }
 

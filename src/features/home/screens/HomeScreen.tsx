@@ -6,6 +6,7 @@ import { BackupReminder } from '@/features/backup/components/BackupReminder';
 import { ForecastCard } from '@/features/forecast/components/ForecastCard';
 import { HeldNotice } from '@/features/inbound/components/HeldNotice';
 import { CrewUpdateCard } from '@/features/sharing/components/CrewUpdateCard';
+import { PushHoldup } from '@/features/sharing/components/PushHoldup';
 import { useOpenPurse } from '@/store/openPurse';
 import { BalanceCard } from '../components/BalanceCard';
 import { CategoryBars } from '../components/CategoryBars';
@@ -19,6 +20,7 @@ export const HomeScreen = memo(function HomeScreen(): ReactNode {
   const { snapshot, paths, viewer } = useOpenPurse();
   return (
     <PurseTab title={snapshot.purse.name} addsExpenses wide>
+      <PushHoldup />
       <SideBySide>
         <Column gap="lg">
           <BalanceCard />

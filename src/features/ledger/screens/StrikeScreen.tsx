@@ -31,6 +31,7 @@ function StrikeForm({ entry }: { entry: Entry }): ReactNode {
       title={t('ledger.strike.title')}
       form={form}
       saveLabel={t('ledger.strike.confirm')}
+      saveKind="danger"
       confirmation={t('ledger.strike.done')}
       onSave={async ({ reason }, perform) => {
         const keepReimbursements = await question.ask(entry);

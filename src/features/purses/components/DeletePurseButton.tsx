@@ -8,11 +8,9 @@ import { usePurses } from '@/store/keeperContext';
 interface Props {
   purseId: string;
   disabled?: boolean;
-  /** Runs once the user has confirmed, before anything is deleted. */
-  onConfirmed?: () => void;
 }
 
-export function DeletePurseButton({ purseId, disabled, onConfirmed }: Props): ReactNode {
+export function DeletePurseButton({ purseId, disabled }: Props): ReactNode {
   const { t } = useTranslation();
   const deletePurse = usePurses((state) => state.deletePurse);
   const { ask, dialog } = useQuestion();
@@ -25,7 +23,6 @@ export function DeletePurseButton({ purseId, disabled, onConfirmed }: Props): Re
       answers: [{ label: t('purses.delete.confirm'), kind: 'danger', value: true }],
     });
     if (!confirmed) return;
-    onConfirmed?.();
     if (await save(() => deletePurse(purseId), t('purses.delete.done'))) router.dismissTo('/');
   }
 

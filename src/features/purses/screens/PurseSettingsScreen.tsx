@@ -24,11 +24,7 @@ export function PurseSettingsScreen(): ReactNode {
       }
     >
       <PurseFields control={form.control} currencyLocked={isCurrencyLocked(snapshot)} />
-      <DeletePurseButton
-        purseId={id}
-        disabled={viewer !== 'keeper'}
-        onConfirmed={() => form.reset()}
-      />
+      <DeletePurseButton purseId={id} disabled={viewer !== 'keeper'} />
       {dialog}
     </PurseForm>
   );

@@ -7,6 +7,7 @@ import { figuresOf } from '@/core/logic/figures';
 import { findEntryOf } from '@/core/logic/ledger';
 import { hasOpenLine, householdParties, partyOf, type Party } from '@/core/logic/settling';
 import type { Snapshot } from '@/core/models/snapshot';
+import { IfCorrectable } from '@/features/ledger/components/IfCorrectable';
 import { useOpenPurse } from '@/store/openPurse';
 import { SettlementForm } from '../components/SettlementForm';
 
@@ -30,11 +31,18 @@ export function SettlementScreen(): ReactNode {
   const [opened] = useState(snapshot);
   const party = findParty(opened, useLocalSearchParams<Params>());
 
-  if (party) return <SettlementForm key={party.name} party={party} figures={figuresOf(opened)} />;
+  if (party) {
+    return (
+      <IfCorrectable kind="settlement">
+        <SettlementForm key={party.name} party={party} figures={figuresOf(opened)} />
+      </IfCorrectable>
+    );
+  }
   return (
     <PurseScreen title={t('settle.markPaid')}>
       <EmptyState
         icon={KIND_ICONS.settlement}
+        tone="muted"
         title={t('settle.form.nothing.title')}
         message={t('settle.form.nothing.message')}
         action={{

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { ToastHost } from '@/components/ui';
 import { FONTS, usePalette, useScheme } from '@/theme';
+import { useDoubleTapGuard } from '../doubleTaps';
 import { ScreenStack } from './ScreenStack';
 
 // Off by default in browsers, where a hidden tab's controls could then take the keyboard's focus.
@@ -16,6 +17,7 @@ export function AppFrame({ children }: { children?: ReactNode }): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const scheme = useScheme();
   const { page } = usePalette();
+  useDoubleTapGuard();
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 
   if (!fontsLoaded && !fontError) return null;

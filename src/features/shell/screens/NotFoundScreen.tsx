@@ -10,6 +10,7 @@ export function NotFoundScreen(): ReactNode {
     <Screen title={t('common.notFound.screen')} onBack={() => goBack('/')}>
       <EmptyState
         icon="compass-outline"
+        tone="muted"
         title={t('common.notFound.title')}
         message={t('common.notFound.message')}
         action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}

@@ -22,6 +22,7 @@ export function PersonStatement({ personId }: { personId: string }): ReactNode {
     return (
       <EmptyState
         icon="person-outline"
+        tone="muted"
         title={t('statement.unknown.title')}
         message={t('statement.unknown.message')}
         action={{ label: t('statement.unknown.action'), onPress: () => goBack(paths.home) }}
