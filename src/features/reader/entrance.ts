@@ -57,8 +57,8 @@ export function createEntrance(services: CrewServices): StoreApi<Entrance> {
   });
 }
 
-const [EntranceContext, useEntranceStore] = requiredContext<StoreApi<Entrance>>('the entrance');
-export { EntranceContext };
+export const [EntranceContext, useEntranceStore] =
+  requiredContext<StoreApi<Entrance>>('the entrance');
 
 export function useEntrance<Part>(select: (state: Entrance) => Part): Part {
   return useStore(useEntranceStore(), select);

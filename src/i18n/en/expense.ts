@@ -22,7 +22,8 @@ export const expense = {
   spread: {
     label: 'Spread over the voyage',
     hint: 'Everyone bears it by share and days aboard. For the big shop, fuel, the tip or final cleaning.',
-    advice: 'Only they bear this expense. To charge everyone, turn on “Spread over the voyage”.',
+    advice:
+      'Only those aboard bear this expense. To charge everyone, turn on “Spread over the voyage”.',
   },
   short: {
     cash: 'Cash would be {{amount}} short. You can still save.',

@@ -8,7 +8,7 @@ import { readCode, showCode, type CodeProblem } from '@/core/sharing/code';
 import type { Copy } from '@/store/reader/copies';
 import type { JoinProblem } from '@/store/reader/readerStore';
 import { crewPaths } from '../crewPaths';
-import { useEntrance } from '../entrance';
+import { useEntranceStore } from '../entrance';
 
 interface Joining {
   text: string;
@@ -23,9 +23,8 @@ interface Joining {
 export function useJoining(): Joining {
   const { t } = useTranslation();
   const { ask, dialog } = useQuestion();
-  const followed = useEntrance((state) => state.copy?.snapshot.purse);
-  const lookUp = useEntrance((state) => state.lookUp);
-  const follow = useEntrance((state) => state.follow);
+  const entrance = useEntranceStore();
+  const { lookUp, follow } = entrance.getState();
   const [text, setText] = useState('');
   // A store's changes are drawn at once. In Chromium, plain state would wait out the derivation.
   const [progress] = useState(() => createStore<number | null>(() => null));
@@ -37,6 +36,7 @@ export function useJoining(): Joining {
   useEffect(() => () => void (attempts.current.latest += 1), []);
 
   async function mayFollow({ snapshot: { purse } }: Copy): Promise<boolean | null> {
+    const followed = entrance.getState().copy?.snapshot.purse;
     if (!followed || followed.id === purse.id) return true;
     return ask({
       title: t('reader.replace.title', { name: purse.name }),
