@@ -1,4 +1,4 @@
-import { faultsOf } from '../build/bundleRules';
+import { faultsOf, sizeFaultsOf } from '../build/bundleRules';
 
 test.each([
   ['keeper', 'dev/relay/memoryStorage.ts'],
@@ -15,6 +15,12 @@ test.each([
 ])('the %s bundle may not hold %s', (build, path) => {
   const modules = [`src/builds/${build}.tsx`, 'src/core/logic/figures.ts', path];
   expect(faultsOf(build, modules)).toEqual([expect.stringContaining(path)]);
+});
+
+test('only the crew’s first script has a limit', () => {
+  expect(sizeFaultsOf('crew', 400_000)).toEqual([]);
+  expect(sizeFaultsOf('crew', 400_001)).toEqual([expect.stringContaining('400001')]);
+  expect(sizeFaultsOf('keeper', 800_000)).toEqual([]);
 });
 
 test('an empty list of modules does not pass', () => {

@@ -24,6 +24,14 @@ const FORBIDDEN: Record<Build, Record<string, RegExp>> = {
 
 const WITHOUT_DSN = { 'the Sentry SDK, without a DSN': /node_modules\/@sentry\// };
 
+const CREW_FIRST_SCRIPT_BYTES = 400_000;
+
+/** One stray import on the crew's code screen would bring the whole app into its first script. */
+export const sizeFaultsOf = (build: Build, gzippedBytes: number): string[] =>
+  build === 'crew' && gzippedBytes > CREW_FIRST_SCRIPT_BYTES
+    ? [`starts with ${gzippedBytes} bytes of gzipped script, over ${CREW_FIRST_SCRIPT_BYTES}`]
+    : [];
+
 /** One line for each thing that is wrong with a build's list of modules. */
 export function faultsOf(build: Build, modules: string[], hasDsn = false): string[] {
   const root = `src/builds/${build}.tsx`;
