@@ -47,6 +47,19 @@ test('a link opens the purse, leaves the address, and the name is asked once', a
   await expect(crew.control(/Strike|Correct/)).toBeHidden();
 });
 
+test('a link also works in a tab that shows the code screen, and stays out of its history', async ({
+  crew,
+  relay,
+}) => {
+  const { code } = await publish(relay, sharedVoyage());
+  await crew.page.goto('/#ZZZZ-ZZZZ');
+  await crew.sees('Code not found');
+  await joinAs(crew, code, 'Bartholomew');
+
+  const history = await crew.page.evaluate(() => navigation.entries().map(({ url }) => url));
+  expect(history.filter((url) => url.includes('#'))).toEqual([]);
+});
+
 test('the code screen needs none of the purse’s script, which is fetched again after a failure', async ({
   crew,
   relay,
