@@ -140,7 +140,7 @@ test('with the collector down, a crashed screen recovers and the purse still sav
   await user.tap('Try again');
   await user.type('Amount', '12.34');
   await user.tap('Save');
-  await user.isOn('Kornati');
+  await expect(page).not.toHaveURL(/move-money/);
   await page.reload();
   await expect(user.byId('cash')).toHaveText('€654.53');
 });

@@ -17,6 +17,7 @@ test('the crew app follows the device, and changes language without a connection
   await crew.tap('Atrás');
   await expect(crew.field('Código de acceso')).toHaveValue('ABC');
 
+  await expect(page).not.toHaveURL(/preferences/);
   await page.reload();
   await crew.sees('Sigue la caja común del barco');
 });

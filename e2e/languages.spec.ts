@@ -78,6 +78,7 @@ test('the chosen language and theme survive a reload, and can be undone', async 
   await user.choose('Deutsch');
   await user.tap('Zurück');
 
+  await expect(page).not.toHaveURL(/preferences/);
   await page.reload();
   await user.isOn('Bordkassen');
   await speaks(page, 'de');
