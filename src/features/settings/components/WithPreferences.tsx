@@ -1,9 +1,8 @@
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
 import { useDevice, usePreferences } from '@/store/deviceContext';
 import { SchemeContext } from '@/theme';
-import { applyTheme } from '../applyTheme';
+import { applyTheme, useSystemIsDark } from '../systemTheme';
 
 /** Shows its children in the chosen language and theme. */
 export function WithPreferences({ children }: { children: ReactNode }): ReactNode {
@@ -12,7 +11,7 @@ export function WithPreferences({ children }: { children: ReactNode }): ReactNod
   const loaded = useDeferredValue(usePreferences((state) => state.loaded));
   const language = usePreferences((state) => state.language);
   const theme = usePreferences((state) => state.theme);
-  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const deviceScheme = useSystemIsDark() ? 'dark' : 'light';
   useEffect(() => applyTheme(theme), [theme]);
 
   if (!loaded) return null;
