@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { KeeperServices } from '@/core/interfaces/services';
+import { done } from '@/core/result';
 import { connectDatabase } from './database/connection';
 import { createSqlitePurses } from './database/sqlitePurses';
 import { createDeviceServices } from './deviceServices';
@@ -11,13 +12,13 @@ import { createRelayWriter } from './relay/relayWriter';
 import { readAsset } from './storage/readAsset';
 
 export function createKeeperServices(): KeeperServices {
-  const purses = createSqlitePurses(connectDatabase(() => openDatabaseAsync('kittiwake.db')));
-  // SQLite then starts on its own thread while the first screen is being built.
-  void purses.list();
+  const database = connectDatabase(() => openDatabaseAsync('kittiwake.db'));
+  // A first use opens SQLite, which then starts on its own thread while the first screen is built.
+  void database.read(async () => done);
   return {
     ...createDeviceServices(),
     relay: relayUrl ? createRelayWriter(relayUrl) : null,
-    purses,
+    purses: createSqlitePurses(database),
     photos,
     filePicker,
     incomingFiles,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { IconTile, type IconName } from './Icon';
-import { Column, Row } from './Layout';
-import { Text, type Tone } from './Text';
+import { Row } from './Layout';
+import type { Tone } from './Text';
+import { TitleAndDetail } from './TitleAndDetail';
 
 interface Props {
   icon: IconName;
@@ -14,12 +15,7 @@ export function CardHeading({ icon, tone, title, detail }: Props): ReactNode {
   return (
     <Row gap="md" align="start">
       <IconTile name={icon} tone={tone} />
-      <Column gap="none" grow>
-        <Text variant="strong">{title}</Text>
-        <Text variant="small" tone="muted">
-          {detail}
-        </Text>
-      </Column>
+      <TitleAndDetail {...{ title, detail }} />
     </Row>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, size, space, themedStyles } from '@/theme';
-import { Column } from './Layout';
 import { Tap } from './Tap';
-import { Text } from './Text';
+import { TitleAndDetail } from './TitleAndDetail';
 
 export interface SwitchRowProps {
   label: string;
@@ -26,14 +25,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Column gap="none" grow>
-        <Text variant="strong">{label}</Text>
-        {hint && (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        )}
-      </Column>
+      <TitleAndDetail title={label} detail={hint} />
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>

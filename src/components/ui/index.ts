@@ -20,5 +20,6 @@ export { TabBar, type TabFace } from './TabBar';
 export { Text, type TextProps, type Tone } from './Text';
 export { Tap } from './Tap';
 export { TextField, type TextFieldProps } from './TextField';
+export { TitleAndDetail } from './TitleAndDetail';
 export { ToastHost, useToast } from './Toast';
 export { useQuestion, type Ask } from './useQuestion';

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { instantSchema } from '@/core/models/primitives';
 import { FULL_ROOM, roomSchema } from './receiptPlan';
 
+// Apart from record.ts, so that a device which shares nothing starts without zod.
+
 /** A purse's copy on the relay. */
 const copySchema = z.object({ purseId: z.string(), lookupId: z.string() });
 export type Copy = z.infer<typeof copySchema>;

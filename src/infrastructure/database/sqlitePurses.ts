@@ -7,6 +7,7 @@ import { pausing, withProgress, type Progress } from '@/core/steps';
 import type { Database, Sql } from './connection';
 import { SELECT_LISTS, TABLES, writeChanges } from './tables';
 
+// Not derived from the schema, so that listing no purses needs no zod.
 const SELECT_PURSE = `json_object('id', id, 'name', name, 'currency', currency, 'startDate', start_date,
   'endDate', end_date, 'createdAt', created_at) AS purse`;
 

@@ -8,6 +8,7 @@ import { jsonOf, type Answer, type Patience } from './exchange';
 const readNothing = ({ status }: Answer): Reading<void> => (status === 204 ? done : notTheRelay);
 
 function readPushReply(answer: Answer, version: number): Reading<PushReply> {
+  // Made here, because this module loads at the start and zod should not.
   const schema = z.object({
     version: z.literal(version),
     updatedAt: instantSchema,

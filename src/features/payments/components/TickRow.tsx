@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, Tap, Text, useRowStyles } from '@/components/ui';
+import { Column, Icon, Tap, TitleAndDetail, useRowStyles } from '@/components/ui';
 import { space } from '@/theme';
 
 interface Props {
@@ -21,12 +21,7 @@ export function TickRow({ title, detail, leading, ticked, onChange }: Props): Re
       style={useRowStyles().row}
     >
       {leading}
-      <Column gap="none" grow>
-        <Text variant="strong">{title}</Text>
-        <Text variant="small" tone="muted">
-          {detail}
-        </Text>
-      </Column>
+      <TitleAndDetail {...{ title, detail }} />
       <Icon
         name={ticked ? 'checkmark-circle' : 'ellipse-outline'}
         tone={ticked ? 'accent' : 'muted'}
