@@ -21,6 +21,8 @@ const tap =
 const typeAndTap = (text, key) => async (user, t) => {
   await user.page.locator('input[inputmode=decimal]:visible').first().fill(text);
   await user.tap(t(key));
+  // The question can follow a save, so it may come some frames after the tap.
+  await user.page.getByRole('dialog').waitFor();
 };
 
 /** The screens that both apps have. */
